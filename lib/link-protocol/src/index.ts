@@ -5,3 +5,4 @@ export * from './limits';
 export type * from './messages';
 export * from './serviceClock';
 export * from './telemetry';
+export * from './timers';

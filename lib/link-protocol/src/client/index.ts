@@ -1,0 +1,1 @@
+export { ServiceLink, type AccessTokens, type LinkStatus } from './serviceLink';
