@@ -1,0 +1,12 @@
+export { chromiumOptions, findChromium } from './chromium';
+export { startFaultProxy, type FaultProxy } from './faultProxy';
+export { request, type Reply } from './http';
+export { createDatabase, findPostgres, query, startPostgres, type Postgres } from './postgres';
+export { Program } from './program';
+export { identityProgram } from './programs';
+export { authorize, newPerson, submitSignInForm, type Person, type User } from './signIn';
+export type { Simulator } from './simulator';
+export type { ControllerSocket, OperatorSocket } from './sockets';
+export { startStack, type Stack, type StackOptions } from './stack';
+export { waitFor } from './wait';
+export { commandFor, makeScratchFolder, removeFolder, REPOSITORY_ROOT } from './workspace';

@@ -1,0 +1,31 @@
+import { join } from 'node:path';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': join(import.meta.dirname, 'artifacts/operator-app') } },
+  test: {
+    // Tests wait for conditions, so these limits only decide how soon a real failure shows.
+    testTimeout: 60_000,
+    hookTimeout: 90_000,
+    expect: { poll: { timeout: 15_000, interval: 25 } },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'default',
+          include: ['{lib,artifacts,scripts,bench}/**/*.test.ts'],
+          exclude: ['**/node_modules', 'artifacts/operator-app/tests'],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'postgres',
+          include: ['artifacts/cloud-service/src/**/*.test.ts'],
+          globalSetup: 'lib/test-stack/src/sharedPostgres.ts',
+          env: { TEST_DATABASE: 'postgres' },
+        },
+      },
+    ],
+  },
+});
