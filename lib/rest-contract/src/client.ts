@@ -1,1 +1,3 @@
 export * from './generated/hooks';
+export { ApiError } from './http';
+export { configureRequests } from './request';
