@@ -1,0 +1,1 @@
+export { DronesScreen as default } from '@/components/drones/DronesScreen';
