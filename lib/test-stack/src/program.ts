@@ -1,10 +1,11 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { waitFor } from './wait';
+import { nowMs, waitFor } from './wait';
 import { REPOSITORY_ROOT } from './workspace';
 
 export type Settings = Record<string, string | undefined>;
 
 const START_TIMEOUT_MS = 80_000;
+const GRACE_MS = 1_000;
 
 export interface Launch {
   /** The command line and the whole environment. The port is 0 at first, and the same thereafter. */
@@ -88,7 +89,7 @@ export class Program {
   /** Asks it to stop in order, and gives its exit code. */
   async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
     this.signal(signal);
-    await waitFor(() => !this.running, `the program to exit on ${signal}`);
+    await waitFor(() => !this.running, `the program to exit on ${signal}`, 40_000);
     return this.child?.exitCode ?? null;
   }
 
@@ -103,8 +104,11 @@ export class Program {
     await this.start(overrides);
   }
 
-  /** Ends it at once, with everything that it started. */
+  /** Ends it and all that it started, after a moment in which to remove its temporary files. */
   async dispose(): Promise<void> {
+    this.signal('SIGTERM');
+    const deadlineMs = nowMs() + GRACE_MS;
+    await waitFor(() => !this.running || nowMs() > deadlineMs);
     const reapers = this.reapers.splice(0);
     for (const reaper of reapers) reaper.stdin?.end();
     await waitFor(() => !this.running && reapers.every(({ exitCode }) => exitCode !== null));

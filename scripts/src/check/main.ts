@@ -1,0 +1,68 @@
+// `pnpm test [step...]`: every check and test, or the named ones.
+import { availableParallelism } from 'node:os';
+import pLimit from 'p-limit';
+import { checkGeneratedCode, CHECKS } from './checks';
+import { providePrerequisites } from './prerequisites';
+import { SUITES, type Tally } from './suites';
+
+const STEP_NAMES = ['programs', 'generated', ...Object.keys(CHECKS), ...Object.keys(SUITES)];
+
+function chooseSteps(names: string[]): Set<string> {
+  const unknown = names.find((name) => !STEP_NAMES.includes(name));
+  if (unknown) {
+    console.error(`There is no step "${unknown}". The steps are: ${STEP_NAMES.join(', ')}.`);
+    process.exit(2);
+  }
+  if (names.length === 0) return new Set(STEP_NAMES);
+  return new Set(names.some((name) => name in SUITES) ? [...names, 'programs', 'build'] : names);
+}
+
+const chosen = chooseSteps(process.argv.slice(2));
+const total: Tally = { passed: 0, failed: 0, skipped: 0 };
+const summary: string[] = [];
+
+/** Runs a step if it was chosen, and says whether all is well. */
+async function step(name: string, work: () => Promise<Tally>): Promise<boolean> {
+  if (!chosen.has(name)) return true;
+  const startedAtMs = performance.now();
+  const { passed, failed, skipped } = await work().catch((error: Error) => {
+    console.error(`\n${error.message}\n`);
+    return { passed: 0, failed: 1, skipped: 0 };
+  });
+  total.passed += passed;
+  total.failed += failed;
+  total.skipped += skipped;
+
+  const seconds = ((performance.now() - startedAtMs) / 1000).toFixed(0);
+  const line = `${(failed ? 'FAILED' : 'ok').padEnd(7)}${name.padEnd(10)}${seconds.padStart(4)} s`;
+  console.log(line);
+  summary.push(line);
+  return failed === 0;
+}
+
+/** A check is not a test, so it counts only when it fails. */
+function check(name: string, work: () => Promise<unknown>): Promise<boolean> {
+  return step(name, () => work().then(() => ({ passed: 0, failed: 0, skipped: 0 })));
+}
+
+const programs = check('programs', providePrerequisites);
+// Generating rewrites files that the other checks read.
+await check('generated', checkGeneratedCode);
+
+const withFreeCore = pLimit(Math.min(availableParallelism(), 4));
+const outcomes = new Map(
+  Object.entries(CHECKS).map(([name, work]) => [name, withFreeCore(() => check(name, work))]),
+);
+await Promise.all([programs, ...outcomes.values()]);
+
+if (await outcomes.get('build')) {
+  for (const [name, suite] of Object.entries(SUITES)) await step(name, suite);
+}
+
+console.log(
+  `\n${summary.join('\n')}\n${'all'.padStart(10)}${process.uptime().toFixed(0).padStart(11)} s\n`,
+);
+console.log(
+  `${total.passed} passed, ${total.failed} failed${total.skipped ? `, ${total.skipped} skipped` : ''}`,
+);
+process.exitCode = total.failed > 0 ? 1 : 0;
