@@ -50,6 +50,8 @@ function step(gate: GateState, event: GateEvent | TimePassed, now: Instant): Gat
       return endSession(gate, endedBy(event.release.reason ?? 'released'));
     case 'linkDropped':
       return endSession(gate, endedBy('linkLost', 'The link to the service dropped'));
+    case 'wokeUp':
+      return endSession(gate, endedBy('linkLost', 'The controller was asleep'));
     case 'helloAccepted':
       // The service may never have heard of a reclaim made while the link was dead.
       return {

@@ -43,6 +43,8 @@ export interface GateState {
 export type GateEvent =
   | { type: 'helloAccepted' }
   | { type: 'linkDropped' }
+  /** The controller slept, so its timers stood still. */
+  | { type: 'wokeUp' }
   /** `objection` lets a controller app refuse for a reason of its own. */
   | { type: 'requestReceived'; request: GateRequest; objection?: string }
   | { type: 'commandReceived'; command: Command }

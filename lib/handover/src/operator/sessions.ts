@@ -119,13 +119,10 @@ export function hearUpdate(
   }
   if (control.phase !== 'requesting') return stay(operator);
   const { sessionId } = update;
-  return stay({
-    ...operator,
-    control:
-      update.state === 'active'
-        ? activate(control.requestId, sessionId, now)
-        : { ...control, sessionId },
-  });
+  if (update.state === 'requesting')
+    return stay({ ...operator, control: { ...control, sessionId } });
+  // Telemetry may have gone stale meanwhile, and then not even the first command may go out.
+  return enforceTimers({ ...operator, control: activate(control.requestId, sessionId, now) }, now);
 }
 
 export function enforceTimers(operator: OperatorState, now: Instant): OperatorStep {
