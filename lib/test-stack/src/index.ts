@@ -4,6 +4,7 @@ export { request, type Reply } from './http';
 export { createDatabase, findPostgres, query, startPostgres, type Postgres } from './postgres';
 export { Program } from './program';
 export { identityProgram } from './programs';
+export { connectScriptedDrone, waitForFlights, type ScriptedDrone } from './scriptedDrone';
 export { authorize, newPerson, submitSignInForm, type Person, type User } from './signIn';
 export type { Simulator } from './simulator';
 export type { ControllerSocket, OperatorSocket } from './sockets';
