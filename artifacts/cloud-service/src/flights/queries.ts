@@ -1,5 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { flights, type Database } from '@remote-drone/database';
+import { isoText } from '../lib/isoText';
 import { withinRange } from '../lib/timeRange';
 
 interface FlightQuery {
@@ -9,9 +10,6 @@ interface FlightQuery {
   before?: string;
   limit: number;
 }
-
-const isoText = (column: SQL): SQL =>
-  sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 const FLIGHT_FIELDS = sql`
   id, drone_id as "droneId", ${isoText(sql`started_at`)} as "startedAt",

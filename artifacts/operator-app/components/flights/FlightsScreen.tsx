@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { useListDrones } from '@remote-drone/rest-contract/client';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -24,15 +24,12 @@ interface Props {
 
 export function FlightsScreen({ droneId, onDroneChange }: Props): ReactElement {
   const [days, setDays] = useState<DayRange>({});
-  const query = useFlights({ droneId, ...instantsOf(days) });
-  const { data: flights, hasNextPage, fetchNextPage, isFetchingNextPage, refetch } = query;
-  const drones = useListDrones().data ?? [];
+  const { flights, query } = useFlights({ droneId, ...instantsOf(days) });
+  const { hasNextPage, fetchNextPage, isFetchingNextPage } = query;
+  const drones = useListDrones({ query: { subscribed: useIsFocused() } }).data ?? [];
   const droneNames = new Map(drones.map(({ id, name }) => [id, name]));
   const refreshControl = usePullToRefresh(query);
   const pageInsets = usePageInsets();
-
-  // A tab stays mounted, and a flight may have ended since the user last looked.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   const isFiltered = Boolean(droneId ?? days.first ?? days.last);
   const clearFilters = (): void => {

@@ -1,6 +1,6 @@
 import type { JumpToOptions, Map as MapLibreMap, StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { mapboxToken } from './surface';
+import { mapboxToken } from '@/constants/config';
 import { MAX_ZOOM, MIN_ZOOM, type Camera } from './viewport';
 
 const TILES = 'https://api.mapbox.com/styles/v1/mapbox/outdoors-v12/tiles/512/{z}/{x}/{y}{ratio}';

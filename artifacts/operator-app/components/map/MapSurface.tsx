@@ -1,11 +1,12 @@
 import Mapbox from '@rnmapbox/maps';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { mapboxToken } from '@/constants/config';
 import { space } from '@/constants/theme';
 import { useAuth } from '@/context/AuthContext';
 import { useTheme } from '@/hooks/useTheme';
 import { MapNotice } from './MapNotice';
-import { mapboxToken, type MapSurfaceProps } from './surface';
+import type { MapSurfaceProps } from './surface';
 import { lineCoordinates, MAX_ZOOM, MIN_ZOOM, type Camera } from './viewport';
 
 const LOGO = { width: 88, height: 28 };
@@ -64,8 +65,14 @@ function MapboxSurface({
         maxZoomLevel={MAX_ZOOM}
       />
       {line.length > 1 && <Line line={line} />}
-      {markers.map(({ id, position, icon }) => (
-        <Mapbox.MarkerView key={id} coordinate={[position.lon, position.lat]} allowOverlap>
+      {markers.map(({ id, position, icon }, index) => (
+        <Mapbox.MarkerView
+          key={id}
+          coordinate={[position.lon, position.lat]}
+          allowOverlap
+          // Otherwise the marker that was added last would be on top.
+          isSelected={index === markers.length - 1}
+        >
           {icon}
         </Mapbox.MarkerView>
       ))}

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { mapboxToken } from '@/constants/config';
 import { useTheme } from '@/hooks/useTheme';
 import { Basemap } from './Basemap.web';
 import { MapCredits } from './MapCredits.web';
-import { mapboxToken, type MapSurfaceProps } from './surface';
+import type { MapSurfaceProps } from './surface';
 import { gridPath, linePath } from './svgPaths';
 import { pixelOf, type Camera, type Frame } from './viewport';
 

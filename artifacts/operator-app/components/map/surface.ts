@@ -1,9 +1,6 @@
-import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import type { Position } from '@remote-drone/link-protocol';
 import type { Camera, Frame } from './viewport';
-
-export const mapboxToken = Constants.expoConfig?.extra?.mapboxPublicToken as string | undefined;
 
 /** The strip along the bottom of the uncovered area that scale and attribution take up. */
 export const CREDITS_HEIGHT = 60;

@@ -2,6 +2,12 @@ import { useState } from 'react';
 import type { Position } from '@remote-drone/link-protocol';
 import { centreOn, CLOSE_ZOOM, isWellInView, type Camera, type Frame } from './viewport';
 
+interface Aim {
+  target: Position;
+  frame: Frame;
+  camera: Camera;
+}
+
 interface Follow {
   camera: Camera;
   isFollowing: boolean;
@@ -15,22 +21,22 @@ interface Follow {
  * because every move redraws the whole map on the thread that sends the sticks.
  */
 export function useFollow(target: Position, frame: Frame): Follow {
-  const [aim, setAim] = useState(() => ({ frame, camera: centreOn(target, CLOSE_ZOOM, frame) }));
+  const aimAt = (zoom: number): Aim => ({ target, frame, camera: centreOn(target, zoom, frame) });
+  const [aim, setAim] = useState(() => aimAt(CLOSE_ZOOM));
   const [pausedAtZoom, setPausedAtZoom] = useState<number | null>(null);
-  const aimAt = (zoom: number): void => setAim({ frame, camera: centreOn(target, zoom, frame) });
 
   const { camera } = aim;
   const isFollowing = pausedAtZoom === null;
-  if (isFollowing && (frame !== aim.frame || !isWellInView(target, camera, frame))) {
-    aimAt(camera.zoom);
-  }
+  // Each target is aimed at once at most: one beyond the map's polar edge is never in view.
+  const hasStrayed = target !== aim.target && !isWellInView(target, camera, frame);
+  if (isFollowing && (hasStrayed || frame !== aim.frame)) setAim(aimAt(camera.zoom));
 
   return {
     camera,
     isFollowing,
     pause: setPausedAtZoom,
     resume: () => {
-      aimAt(pausedAtZoom ?? camera.zoom);
+      setAim(aimAt(pausedAtZoom ?? camera.zoom));
       setPausedAtZoom(null);
     },
   };

@@ -89,9 +89,7 @@ export function centreOn(position: Position, zoom: number, frame: Frame): Camera
 export function isWellInView(position: Position, camera: Camera, frame: Frame): boolean {
   const { x, y } = offsetOf(position, camera);
   const free = freeArea(frame);
-  const within = (distance: number, size: number): boolean =>
-    Math.abs(distance) <= Math.max(1, size / 4);
-  return within(x - free.x, free.width) && within(y - free.y, free.height);
+  return Math.abs(x - free.x) <= free.width / 4 && Math.abs(y - free.y) <= free.height / 4;
 }
 
 /** The camera that shows a whole path in the uncovered area, with room for its markers. */
