@@ -34,7 +34,7 @@ function page(title: string, sheet: string): string {
   <link rel="icon" href="data:,">
   <style>${STYLE}</style>
   <main>
-    <header>${LOGO}<div><h1>${title}</h1><p>A local account for this computer. It needs no password.</p></div></header>
+    <header>${LOGO}<div><h1>${title}</h1><p>A local account, with no password</p></div></header>
     ${sheet}
   </main>
 </html>`;
@@ -56,7 +56,7 @@ export function signInPage({ values, errors = {} }: FormState): string {
       ${fields.join('')}
       <label class="choice">
         <input type="checkbox" name="supervisor" ${values.supervisor ? 'checked' : ''}>
-        <span>Supervisor <span class="note">(watches, but never takes control)</span></span>
+        <span>Supervisor <span class="note">(can only watch)</span></span>
       </label>
       <div class="actions">
         <button>Sign in</button>

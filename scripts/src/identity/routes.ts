@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import express, { type ErrorRequestHandler, type Express } from 'express';
 import type Provider from 'oidc-provider';
 import { errors } from 'oidc-provider';
@@ -7,7 +8,11 @@ import { problemPage, signInPage } from './pages';
 import { personSchema, type People } from './people';
 
 const CONTENT_POLICY =
-  "default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors 'none'";
+  "default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; img-src data:; frame-ancestors 'none'";
+
+const FONT = createRequire(import.meta.url).resolve(
+  '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
+);
 
 const formSchema = z.record(z.string(), z.string()).catch({});
 
@@ -51,6 +56,9 @@ export function createApp(provider: Provider, people: People): Express {
       const result = { login: { accountId }, consent: { grantId: await grant.save() } };
       return provider.interactionFinished(request, response, result);
     });
+
+  // pnpm keeps packages in a folder whose name starts with a dot.
+  app.get('/inter.woff2', (_request, response) => response.sendFile(FONT, { dotfiles: 'allow' }));
 
   // What an administrator does at a real provider: the person's next refresh is refused.
   app.delete('/people/:email', (request, response) => {

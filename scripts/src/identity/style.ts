@@ -1,7 +1,8 @@
 export const STYLE = `
+@font-face { font-family: Inter; font-weight: 100 900; font-display: swap; src: url(/inter.woff2); }
 * { box-sizing: border-box; }
 body { margin: 0; background: #0D1B2A; color: #0D1B2A; font: 16px/1.4 Inter, system-ui, sans-serif; }
-main { display: flex; flex-direction: column; min-height: 100vh; max-width: 480px; margin: auto; }
+main { display: flex; flex-direction: column; min-height: 100vh; }
 header { display: flex; flex: 1; gap: 16px; align-items: center; justify-content: center; padding: 24px; color: #FFF; }
 header svg { flex: none; width: 56px; height: 56px; padding: 10px; border-radius: 16px; background: #1E3A5F; fill: none; stroke: #F5A623; stroke-width: 1.8; }
 h1 { margin: 0; font-size: 22px; }
@@ -20,8 +21,8 @@ button { height: 48px; border: 0; border-radius: 14px; background: #F5A623; colo
 button[name="cancel"] { background: none; color: #1E3A5F; }
 button:active { opacity: 0.75; }
 :focus-visible { outline: 3px solid #2D5A8E; outline-offset: 1px; }
-@media (min-width: 600px) and (min-height: 720px) {
-  main { justify-content: center; padding-bottom: 48px; }
+@media (min-width: 600px) {
+  main { justify-content: center; max-width: 480px; margin: auto; padding-bottom: 48px; }
   header { flex: none; }
   .sheet { border-radius: 32px; }
 }
