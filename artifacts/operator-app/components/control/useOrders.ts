@@ -1,0 +1,42 @@
+import type { Order } from '@remote-drone/handover';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+import { useLink } from '@/context/LinkContext';
+import { useOperator } from '@/hooks/useOperator';
+
+export type OrderToConfirm = Exclude<Order, 'hold'>;
+
+interface Orders {
+  /** The order whose confirmation is open. */
+  unconfirmed: OrderToConfirm | null;
+  /** Hold goes out at once. The others wait for `confirm`. */
+  ask: (order: Order) => void;
+  confirm: () => void;
+  cancel: () => void;
+}
+
+export function useOrders(): Orders {
+  const link = useLink();
+  const sessionId = useOperator((snapshot) => snapshot.sessionId);
+  const [asked, setAsked] = useState<{ order: OrderToConfirm; sessionId: string } | null>(null);
+  // A question never outlives the session in which it was asked.
+  const unconfirmed = asked?.sessionId === sessionId ? asked.order : null;
+
+  const give = (order: Order): void => {
+    link.dispatch({ type: 'orderGiven', order });
+    setAsked(null);
+  };
+  return {
+    unconfirmed,
+    ask: (order) => {
+      if (order === 'hold') give(order);
+      else if (sessionId) setAsked({ order, sessionId });
+    },
+    confirm: () => {
+      if (!unconfirmed) return;
+      give(unconfirmed);
+      void notificationAsync(NotificationFeedbackType.Success);
+    },
+    cancel: () => setAsked(null),
+  };
+}
