@@ -4,7 +4,9 @@ export function isLoopbackHost(host: string): boolean {
 
 /** The origin of a service address. Plain text would expose tokens, so only loopback may use it. */
 export function secureOrigin(serviceUrl: string): string {
-  const { protocol, hostname, origin } = new URL(serviceUrl);
-  if (protocol === 'https:' || (protocol === 'http:' && isLoopbackHost(hostname))) return origin;
-  throw new Error(`The service address must start with https://, but it is ${serviceUrl}`);
+  if (/^https?:\/\//i.test(serviceUrl)) {
+    const { protocol, hostname, origin } = new URL(serviceUrl);
+    if (protocol === 'https:' || isLoopbackHost(hostname)) return origin;
+  }
+  throw new Error(`The service address must start with https://, but it is "${serviceUrl}"`);
 }

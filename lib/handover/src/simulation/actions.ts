@@ -129,15 +129,19 @@ export const ACTIONS = {
 
   repeatCommand: {
     weight: 2,
-    act: ({ site }, { durationMs }) => {
-      site.repeatCommand(durationMs % 10);
+    act: ({ site }, { durationMs, atSite }) => {
+      site.repeatCommand(durationMs % 10, atSite);
     },
   },
   strayRequest: {
     weight: 1,
-    act: ({ site, timeline, random }) => {
+    act: ({ site, timeline, random }, { durationMs }) => {
       const operator = { id: 'stray', displayName: 'Stray' };
-      const request = { sessionId: String(random()), ts: toTimestamp(timeline.nowMs), operator };
+      const request = {
+        sessionId: String(random()),
+        ts: toTimestamp(timeline.nowMs - durationMs),
+        operator,
+      };
       site.dispatch({ type: 'requestReceived', request });
     },
   },

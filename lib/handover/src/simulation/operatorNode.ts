@@ -7,6 +7,7 @@ import type { Requester } from '../service/types';
 import { NEUTRAL_STICKS } from '../sticks';
 import { Device, type DeviceSetup } from './device';
 import type { Connection } from './network';
+import { promise } from './promise';
 import { ScreenWatch } from './screenWatch';
 import { DRONE_ID } from './serviceNode';
 import type { World } from './world';
@@ -31,6 +32,13 @@ export class OperatorNode extends Device {
       schedule: this.schedule,
       perform: (message) => {
         if (message.event === 'control:cmd') this.watch.commandSent(message.payload);
+        if (message.event === 'control:request') {
+          promise(
+            'P2',
+            this.now().precise,
+            'control was asked for on a clock too vague to date commands',
+          );
+        }
         this.send(message);
       },
       stepped: () => {
@@ -73,7 +81,7 @@ export class OperatorNode extends Device {
     const sessionId = this.world.ledger.sessionAtGate?.id;
     if (!sessionId) {
       this.send({ event: 'control:request', payload: { droneId: DRONE_ID } });
-    } else if (this.world.ledger.ownerOf(sessionId)?.socketId !== this.connection?.id) {
+    } else if (this.world.ledger.requestOf(sessionId)?.socketId !== this.connection?.id) {
       const ts = toTimestamp(this.world.timeline.nowMs);
       const payload = { sessionId, seq: 1e6, ts, kind: 'sticks', ...NEUTRAL_STICKS } as const;
       this.send({ event: 'control:cmd', payload });
@@ -106,7 +114,7 @@ export class OperatorNode extends Device {
         service.dispatch({ type: 'releaseReceived', socketId, release: payload });
       } else if (event === 'control:request') {
         const requester = { ...this.user, socketId };
-        const sessionId = ledger.requested(requester);
+        const sessionId = ledger.requested({ ...requester, requestId: payload.requestId });
         service.dispatch({ type: 'requestReceived', sessionId, requester, ...payload });
       } else if (event === 'telemetry:subscribe') {
         this.receive(connection, { type: 'statusReceived', status: service.status });

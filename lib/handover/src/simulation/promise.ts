@@ -1,5 +1,13 @@
 /** The watchers state the promised times anew, so that a changed limit cannot excuse itself. */
-export const PROMISED = { motionMs: 500, handBackMs: 2_000, clockErrorMs: 300 };
+export const PROMISED = {
+  motionMs: 500,
+  handBackMs: 2_000,
+  handsOffMs: 2_000,
+  freshMs: 2_000,
+  reportMs: 1_000,
+  requestMs: 5_000,
+  clockErrorMs: 300,
+};
 
 class BrokenPromise extends Error {
   override name = 'BrokenPromise';

@@ -5,10 +5,6 @@ import { isNeutral } from '../sticks';
 import { promise, PROMISED } from './promise';
 import type { World } from './world';
 
-const TAP_LIFETIME_MS = 5_000;
-const REPORT_LIFETIME_MS = 1_000;
-const FRESH_MS = 2_000;
-
 /** Holds one operator's app to P5 and P8, knowing only what went in and what is true. */
 export class ScreenWatch {
   /** Until its next sample, such a device cannot know that its clock is behind. */
@@ -42,11 +38,11 @@ export class ScreenWatch {
     promise('P5', isMeant || isNeutral(command), 'a stick counted without a new press');
   }
 
-  check({ control, telemetry }: OperatorState, view: OperatorView, now: Instant): void {
+  check({ control, telemetry, connected }: OperatorState, view: OperatorView, now: Instant): void {
     const { ledger, timeline, aircraft } = this.world;
     const sampledAtMs = telemetry && ledger.sampledAtMs.get(telemetry);
     if (sampledAtMs && now.precise && !this.sleptUnannounced) {
-      const mayBeFresh = timeline.nowMs - sampledAtMs <= FRESH_MS + PROMISED.clockErrorMs;
+      const mayBeFresh = timeline.nowMs - sampledAtMs <= PROMISED.freshMs + PROMISED.clockErrorMs;
       promise('P8', mayBeFresh || view.freshness !== 'fresh', 'old telemetry was shown as fresh');
       promise('P8', mayBeFresh || !view.session, 'control went on without telemetry');
     }
@@ -54,23 +50,29 @@ export class ScreenWatch {
       const stillObeys = aircraft.obeying && ledger.sessionAtGate?.id === view.outcome.sessionId;
       promise('P8', !stillObeys, 'a hand-back was confirmed before it happened');
     }
+    promise('P8', connected || !view.session, 'control was shown without a link');
     if (control.phase !== 'active' || !view.session) {
       this.sessionId = null;
       return;
     }
-    if (control.sessionId !== this.sessionId) this.begin(control.sessionId, control.requestId, now);
+    if (control.sessionId !== this.sessionId) this.begin(control.sessionId, now);
 
     const silenceMs = now.monotonicMs - this.heardAtMs;
     promise('P8', silenceMs <= PROMISED.handBackMs, 'control was shown long after the last report');
-    const isRecent = silenceMs <= REPORT_LIFETIME_MS;
+    const isRecent = silenceMs <= PROMISED.reportMs;
     const reported = isRecent ? (this.lastAck?.doing ?? null) : null;
     promise('P8', view.session.doing === reported, 'the screen differs from the last report');
     promise('P8', isRecent || view.session.degraded, 'a silent link was not shown as degraded');
   }
 
-  private begin(sessionId: string, requestId: string, { monotonicMs }: Instant): void {
-    const tappedAtMs = this.taps.get(requestId) ?? -Infinity;
-    promise('P5', monotonicMs - tappedAtMs <= TAP_LIFETIME_MS, 'control began without a new tap');
+  private begin(sessionId: string, { monotonicMs }: Instant): void {
+    const tappedAtMs =
+      this.taps.get(this.world.ledger.requestOf(sessionId)?.requestId ?? '') ?? -Infinity;
+    promise(
+      'P5',
+      monotonicMs - tappedAtMs <= PROMISED.requestMs,
+      'control began without a new tap',
+    );
     promise('P8', this.world.ledger.granted.has(sessionId), 'control was shown before the grant');
     this.taps.clear();
     this.pressedSinceOrder.clear();

@@ -5,6 +5,7 @@ import { OFFLINE_STATUS } from '../service/status';
 import type { ServiceEffect, ServiceEvent, ServiceInstant, ServiceState } from '../service/types';
 import type { Connection } from './network';
 import type { OperatorNode } from './operatorNode';
+import { promise, PROMISED } from './promise';
 import type { World } from './world';
 
 export const DRONE_ID = 'drone';
@@ -28,6 +29,7 @@ export class ServiceNode {
   controller: Connection | null = null;
   private readonly sockets = new Map<string, { connection: Connection; node: OperatorNode }>();
   private runner: Runner | null;
+  private telemetryHeardAtMs = 0;
 
   constructor(private readonly world: World) {
     this.runner = this.start();
@@ -72,6 +74,7 @@ export class ServiceNode {
   }
 
   relayTelemetry(telemetry: Telemetry): void {
+    this.telemetryHeardAtMs = this.world.timeline.nowMs;
     this.dispatch({ type: 'telemetryReceived', sampledAtServiceMs: Date.parse(telemetry.ts) });
     for (const { connection, node } of this.sockets.values()) {
       node.receive(connection, { type: 'telemetryReceived', telemetry });
@@ -80,6 +83,19 @@ export class ServiceNode {
 
   get status(): DroneStatus {
     return { ...DRONE, ...(this.runner?.state.status ?? OFFLINE_STATUS) };
+  }
+
+  /** Watchers take the service's word for who has control. */
+  check(): void {
+    const session = this.runner?.state.session;
+    if (!session) return;
+    promise('P8', this.sockets.has(session.requester.socketId), 'a session outlived its socket');
+    const blindMs = this.world.timeline.nowMs - this.telemetryHeardAtMs;
+    promise(
+      'P8',
+      blindMs <= PROMISED.freshMs + PROMISED.clockErrorMs,
+      'a session outlived its telemetry',
+    );
   }
 
   private start(): Runner {
@@ -101,6 +117,8 @@ export class ServiceNode {
     const { database, ledger, site } = this.world;
     switch (effect.type) {
       case 'sendToController':
+        if (effect.message.event === 'control:release')
+          ledger.releasedByService.add(effect.message.payload.sessionId);
         if (this.controller) site.receive(this.controller, effect.message);
         return;
       case 'sendToOperator': {

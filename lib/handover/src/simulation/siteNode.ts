@@ -60,10 +60,12 @@ export class SiteNode extends Device {
     });
   }
 
-  /** As a faulty relay might. */
-  repeatCommand(commandsAgo: number): void {
-    const command = this.recentCommands[commandsAgo];
-    if (command) this.dispatch({ type: 'commandReceived', command });
+  /** As a faulty relay might: an earlier command again, or one meant for another drone. */
+  repeatCommand(commandsAgo: number, misrouted: boolean): void {
+    const earlier = this.recentCommands[commandsAgo];
+    if (!earlier) return;
+    const command = misrouted ? { ...earlier, sessionId: 'other', seq: 1e6 } : earlier;
+    this.dispatch({ type: 'commandReceived', command });
   }
 
   fallAsleep(durationMs: number): void {

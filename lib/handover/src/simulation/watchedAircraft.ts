@@ -14,6 +14,8 @@ export class WatchedAircraft {
   /** The remote order in force, or null while the PIC or a failsafe has the aircraft. */
   obeying: CommandKind | null = null;
   private picConsents = false;
+  private picLetGoAtMs = 0;
+  private requestAgeMs = 0;
   private cause: { command: Command; fresh: boolean; inOrder: boolean } | null = null;
 
   constructor(private readonly world: World) {}
@@ -22,6 +24,9 @@ export class WatchedAircraft {
   witness(event: GateEvent, handle: () => void): void {
     const hadSession = this.world.ledger.sessionAtGate !== null;
     if (event.type === 'commandReceived') this.judgeCommand(event.command);
+    const { nowMs } = this.world.timeline;
+    if (event.type === 'requestReceived') this.requestAgeMs = nowMs - Date.parse(event.request.ts);
+    if (this.condition.picSteering) this.picLetGoAtMs = nowMs;
     if (event.type === 'aircraftChanged') this.condition = event.condition;
     if (event.type === 'remoteSwitched') this.picConsents = event.enabled;
     const { inFailsafe, picSteering } = this.condition;
@@ -54,6 +59,7 @@ export class WatchedAircraft {
     if (!session || this.world.site.isAsleep) return;
     const silenceMs = this.world.timeline.nowMs - session.aliveAtMs;
     const isMoving = this.obeying !== null && this.obeying !== 'hold';
+    promise('P7', !isMoving || this.condition.isFlying, 'an order outlived the touchdown');
     promise('P3', !isMoving || silenceMs <= MOTION_LIMIT_MS, 'motion outlived its commands');
     promise('P6', silenceMs <= HAND_BACK_LIMIT_MS, 'the PIC waited too long for the aircraft');
   }
@@ -84,7 +90,7 @@ export class WatchedAircraft {
     session.begun = true;
     promise('P7', isFlying, 'an order moved an aircraft on the ground');
     promise('P2', this.cause?.fresh === true, 'an old or repeated command caused motion');
-    const owner = ledger.ownerOf(session.id);
+    const owner = ledger.requestOf(session.id);
     const sender = ledger.commands.get(this.cause.command)?.socketId;
     promise('P1', sender === owner?.socketId, "a command came from another's socket");
   }
@@ -105,9 +111,17 @@ export class WatchedAircraft {
       return;
     }
     promise('P1', ledger.sessionAtGate === null, 'a second session was granted');
-    const owner = ledger.ownerOf(id);
+    const owner = ledger.requestOf(id);
     promise('P1', !owner || (owner.orgId === ORG_ID && owner.canControl), 'granted to a stranger');
     promise('P7', !this.condition.inFailsafe && !this.condition.picSteering, 'granted while busy');
+    const { handsOffMs, requestMs, clockErrorMs } = PROMISED;
+    promise(
+      'P7',
+      timeline.nowMs - this.picLetGoAtMs >= handsOffMs - 1,
+      'granted just after the PIC steered',
+    );
+    promise('P5', this.requestAgeMs <= requestMs + clockErrorMs, 'an old request was granted');
+    promise('P2', this.world.site.now().precise, 'granted on a clock too vague to judge commands');
     ledger.granted.add(id);
     ledger.sessionAtGate = { id, highestSeq: -1, aliveAtMs: timeline.nowMs, begun: false };
     tally.granted += 1;

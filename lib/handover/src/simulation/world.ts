@@ -67,6 +67,7 @@ export class World {
   advance(durationMs: number): void {
     this.timeline.advance(durationMs, () => {
       this.aircraft.check();
+      this.service.check();
     });
   }
 
