@@ -38,6 +38,8 @@ export class TokenIssuer {
   private readonly refreshing = new Map<string, Promise<unknown>>();
   /** By sign-in: a token that the provider has rotated and the database has yet to take. */
   private readonly unsavedProviderTokens = new Map<string, string>();
+  /** Sign-ins that have ended, but whose rows the database has yet to delete. */
+  private readonly undeleted = new Set<string>();
   private readonly deletions: WriteQueue;
 
   constructor(private readonly deps: Dependencies) {
@@ -81,7 +83,7 @@ export class TokenIssuer {
     refreshToken: string,
   ): Promise<{ signIn: storage.SignIn; user: storage.User }> {
     const found = await storage.findSignIn(this.deps.db, hashOf(refreshToken));
-    if (!found) throw signInEnded();
+    if (!found || this.undeleted.has(found.signIn.id)) throw signInEnded();
     return found;
   }
 
@@ -147,7 +149,7 @@ export class TokenIssuer {
 
     const saved = await storage.saveSignIn(db, signIn, { hash, expiresAt });
     this.unsavedProviderTokens.delete(signIn.id);
-    if (!saved) throw signInEnded();
+    if (!saved || this.undeleted.has(signIn.id)) throw signInEnded();
     const principal = storage.principalFor(user, signIn.id, expiresAt);
     liveTokens.add({ hash, refreshHash: signIn.refreshHash, principal });
     return { accessToken, refreshToken, expiresInS };
@@ -158,13 +160,14 @@ export class TokenIssuer {
     const { db, liveTokens } = this.deps;
     liveTokens.signOut(signInId, graceMs);
     this.unsavedProviderTokens.delete(signInId);
-    try {
+    this.undeleted.add(signInId);
+    const remove = async (): Promise<void> => {
       await storage.deleteSignIn(db, signInId);
-    } catch (error) {
-      this.deletions.push(() => storage.deleteSignIn(db, signInId));
+      this.undeleted.delete(signInId);
+    };
+    await remove().catch((error: unknown) => {
+      this.deletions.push(remove);
       throw error;
-    }
-    // A refresh that was under way may have added a token since.
-    if (liveTokens.isSignedIn(signInId)) liveTokens.signOut(signInId);
+    });
   }
 }
