@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 /** What the service accepts from a socket. A separate entry, so that clients need not load zod. */
 
-const id = z.string().min(1).max(64);
 const instant = z.iso.datetime();
 // PostgreSQL stores neither NUL nor half a surrogate pair, and no label needs a control character.
 const text = (maxLength: number): z.ZodString =>
@@ -10,6 +9,7 @@ const text = (maxLength: number): z.ZodString =>
     .string()
     .max(maxLength)
     .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'must not hold control characters');
+const id = text(64).min(1);
 const label = text(100).trim().min(1);
 const reading = z.number().nullable().default(null);
 const seq = z.int().nonnegative();

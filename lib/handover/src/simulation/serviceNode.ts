@@ -90,6 +90,9 @@ export class ServiceNode {
     const session = this.runner?.state.session;
     if (!session) return;
     promise('P8', this.sockets.has(session.requester.socketId), 'a session outlived its socket');
+    const waitedMs = this.world.timeline.nowMs - session.receivedAtMs;
+    const isOverdue = session.state === 'requesting' && waitedMs > PROMISED.requestMs + 1;
+    promise('P8', !isOverdue, 'a request was left unanswered');
     const blindMs = this.world.timeline.nowMs - this.telemetryHeardAtMs;
     promise(
       'P8',

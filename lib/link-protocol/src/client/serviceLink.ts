@@ -52,6 +52,8 @@ export class ServiceLink<Incoming extends ServiceToClient, Outgoing extends Clie
       timeout: CONNECT_TIMEOUT_MS,
     });
     this.wire.on('connect', () => {
+      // Engine.IO also times pings by the wall clock, whose steps would drop a sound link.
+      Object.assign(this.wire.io.engine, { _hasPingExpired: () => false });
       this.failedAttempts = 0;
       this.refusedBefore = false;
       this.resyncClock();
