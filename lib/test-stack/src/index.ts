@@ -6,7 +6,7 @@ export { Program } from './program';
 export { identityProgram } from './programs';
 export { connectScriptedDrone, waitForFlights, type ScriptedDrone } from './scriptedDrone';
 export { authorize, newPerson, submitSignInForm, type Person, type User } from './signIn';
-export type { Simulator } from './simulator';
+export { waitUntilHovering, type Simulator } from './simulator';
 export type { ControllerSocket, OperatorSocket } from './sockets';
 export { startStack, type Stack, type StackOptions } from './stack';
 export { waitFor } from './wait';

@@ -55,14 +55,18 @@ export class Simulator extends Program {
   /** Takes off and enables remote operation. Resolves once a request for control would be granted. */
   async hover(): Promise<void> {
     await this.act('takeoff');
-    let stillSinceMs = Infinity;
-    const settled = async (): Promise<boolean> => {
-      const { isFlying, vSpeed, altAgl, ts } = (await this.state()).telemetry;
-      const still = isFlying && Number(altAgl) > 1 && Math.abs(Number(vSpeed)) < 0.1;
-      stillSinceMs = still ? Math.min(stillSinceMs, Date.parse(ts)) : Infinity;
-      return Date.parse(ts) - stillSinceMs >= SETTLED_MS;
-    };
-    await waitFor(settled, 'the aircraft to hover', 40_000);
+    await waitUntilHovering(this);
     await this.act('enable');
   }
+}
+
+export async function waitUntilHovering(aircraft: Pick<Simulator, 'state'>): Promise<void> {
+  let stillSinceMs = Infinity;
+  const settled = async (): Promise<boolean> => {
+    const { isFlying, vSpeed, altAgl, ts } = (await aircraft.state()).telemetry;
+    const still = isFlying && Number(altAgl) > 1 && Math.abs(Number(vSpeed)) < 0.1;
+    stillSinceMs = still ? Math.min(stillSinceMs, Date.parse(ts)) : Infinity;
+    return Date.parse(ts) - stillSinceMs >= SETTLED_MS;
+  };
+  await waitFor(settled, 'the aircraft to hover', 40_000);
 }
