@@ -38,9 +38,13 @@ main {
   letter-spacing: -0.6px;
 }
 
-/* Room for two lines, so that Reclaim stays put under a waiting thumb. */
+/* Room for longer words, so that Reclaim stays put under a waiting thumb. */
+.pilot > div {
+  min-height: 116px;
+  align-content: center;
+}
+
 .pilot p {
-  min-height: 2lh;
   margin-top: 8px;
 }
 
@@ -74,7 +78,7 @@ main {
 .reclaim:disabled {
   border-color: transparent;
   background: rgb(255 255 255 / 12%);
-  color: var(--muted-on-navy);
+  color: rgb(255 255 255 / 60%);
   cursor: default;
 }
 

@@ -40,7 +40,7 @@
           <li id="step-fly">
             <div>
               <h3>Take off</h3>
-              <p>Only you can. Taking off or landing also takes the aircraft back.</p>
+              <p>An operator cannot take off. Landing takes the aircraft back.</p>
             </div>
             <button id="takeoff" data-action="takeoff">Take off</button>
             <button id="land" data-action="land" hidden>Land</button>

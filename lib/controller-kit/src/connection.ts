@@ -26,7 +26,7 @@ export interface ConnectionOptions {
 }
 
 /** The address holds a key, so it is not used if it would cross a network in plain text. */
-function secureVideoUrl(url: string | undefined): string | null {
+export function secureVideoUrl(url: string | undefined): string | null {
   const [, scheme, host = ''] = /^(rtmps?):\/\/(\[.+?\]|[^:/@]+)(?::\d+)?\//.exec(url ?? '') ?? [];
   return url && (scheme === 'rtmps' || isLoopbackHost(host)) ? url : null;
 }

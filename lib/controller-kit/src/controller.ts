@@ -101,8 +101,9 @@ export class Controller {
     this.sendDroneState();
   }
 
-  /** Call when the app returns from the background: a sleeping device's clock stands still. */
+  /** Call on return from the background. Clock and timers stood still, so any session ends. */
   wake(): void {
+    this.gate.dispatch({ type: 'wokeUp' });
     this.connection.link.resyncClock();
   }
 

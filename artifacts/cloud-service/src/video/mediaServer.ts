@@ -57,6 +57,7 @@ export class MediaServer {
       env: { PATH: process.env.PATH },
       stdio: ['pipe', 'pipe', 'ignore'],
     });
+    this.logger.info({ mediamtxPid: child.pid }, 'MediaMTX started');
     child.on('error', (err) => this.onStopped({ err }));
     child.on('exit', (code, signal) => this.onStopped({ code, signal }));
     createInterface(child.stdout).on('line', (line) => {

@@ -4,6 +4,8 @@ import type { Readings } from '@remote-drone/controller-kit';
 import { drawTestPicture, HEIGHT, WIDTH } from './testPicture';
 
 const FRAMES_PER_S = 25;
+/** MediaMTX studies a new stream for 2 s before it lets anyone watch. */
+const FRAMES_UNTIL_WATCHABLE = 3 * FRAMES_PER_S;
 const RETRY_DELAY_MS = 1_000;
 const START_TIMEOUT_MS = 15_000;
 const STALL_TIMEOUT_MS = 10_000;
@@ -77,8 +79,7 @@ export class Camera {
       framesSent = count;
       clearTimeout(watchdog);
       watchdog = setTimeout(fail, STALL_TIMEOUT_MS);
-      // Viewers can join only once a whole segment exists.
-      if (count > FRAMES_PER_S) this.onPublishing(true);
+      if (count > FRAMES_UNTIL_WATCHABLE) this.onPublishing(true);
     });
     ffmpeg.stdin.on('error', fail);
     ffmpeg.on('exit', fail);
