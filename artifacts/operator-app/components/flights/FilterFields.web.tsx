@@ -1,23 +1,30 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { BORDER_WIDTH, radius, space, TOUCH_TARGET, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { ALL_DRONES, type DayFieldProps, type DroneFieldProps } from './fields';
 
 export function DroneField({ drones, value, onChange }: DroneFieldProps): ReactElement {
   return (
-    <select
-      aria-label="Drone"
-      value={value ?? ''}
-      onChange={({ target }) => onChange(target.value || undefined)}
-      style={useFieldStyle()}
-    >
-      <option value="">{ALL_DRONES}</option>
-      {drones.map(({ id, name }) => (
-        <option key={id} value={id}>
-          {name}
-        </option>
-      ))}
-    </select>
+    <View style={styles.select}>
+      <select
+        aria-label="Drone"
+        value={value ?? ''}
+        onChange={({ target }) => onChange(target.value || undefined)}
+        style={{ ...useFieldStyle(), appearance: 'none', paddingRight: TOUCH_TARGET }}
+      >
+        <option value="">{ALL_DRONES}</option>
+        {drones.map(({ id, name }) => (
+          <option key={id} value={id}>
+            {name}
+          </option>
+        ))}
+      </select>
+      <View style={styles.arrow}>
+        <Icon name="chevron-down" size={18} />
+      </View>
+    </View>
   );
 }
 
@@ -57,3 +64,8 @@ function useFieldStyle(): CSSProperties {
     fontSize: 16,
   };
 }
+
+const styles = StyleSheet.create({
+  select: { justifyContent: 'center' },
+  arrow: { position: 'absolute', right: space.md, pointerEvents: 'none' },
+});

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -26,7 +26,13 @@ export function FlightFilters({ drone, days, onDaysChange, onClear }: Props): Re
           <DroneField {...drone} />
         </Labelled>
         {onClear && (
-          <IconButton icon="x" label="Clear filters" variant="floating" onPress={onClear} />
+          <Button
+            compact
+            variant="secondary"
+            label="Clear"
+            aria-label="Clear filters"
+            onPress={onClear}
+          />
         )}
       </View>
       <View style={styles.group}>

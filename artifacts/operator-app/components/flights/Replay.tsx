@@ -12,31 +12,33 @@ import { Figures } from './Figures';
 import { Scrubber } from './Scrubber';
 import { pointAt, timelineOf, type Trajectory } from './timeline';
 
+const PANEL_WIDTH = 370;
 const timeOfDay = new Intl.DateTimeFormat(undefined, { timeStyle: 'medium', hourCycle: 'h23' });
 
 interface Props {
   points: Trajectory;
-  /** Goes under the replay's controls. */
+  /** Goes next to the replay's controls. */
   summary: ReactNode;
 }
 
-/** The map, with the panel under it on an upright phone and beside it otherwise. */
+/** The map, with the panel beside it on a phone on its side, and under it otherwise. */
 export function Replay({ points, summary }: Props): ReactElement {
   const { colors } = useTheme();
   const units = useUnits();
   const { left, right, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isBeside = width > height;
   const isWide = useIsWide();
+  const isBeside = !isWide && width > height;
 
   const timeline = useMemo(() => timelineOf(points), [points]);
   const [atS, setAtS] = useState(0);
   const point = pointAt(timeline, atS);
   const altitude = units.altitude(point.altAgl);
+  const rule = { borderColor: colors.border };
 
   return (
-    <View style={[styles.replay, isBeside && styles.beside]}>
-      <View style={styles.map}>
+    <View style={[styles.fill, isBeside && styles.row]}>
+      <View style={styles.fill}>
         <TrajectoryMap
           path={points}
           current={point}
@@ -45,57 +47,60 @@ export function Replay({ points, summary }: Props): ReactElement {
       </View>
       <ScrollView
         style={[
-          isBeside
-            ? { ...styles.panelBeside, width: (isWide ? 440 : 350) + right }
-            : styles.panelUnder,
-          { backgroundColor: colors.card, borderColor: colors.border },
+          isBeside ? [styles.panelBeside, { width: PANEL_WIDTH + right }] : styles.panelUnder,
+          { backgroundColor: colors.card },
+          rule,
         ]}
         contentContainerStyle={[
           styles.content,
+          isWide && styles.wideContent,
           { paddingRight: right + space.lg, paddingBottom: bottom + space.lg },
         ]}
       >
-        <Figures
-          values={{
-            Time: timeOfDay.format(new Date(point.ts)),
-            Altitude: altitude,
-            Speed: units.speed(point.hSpeed),
-            Battery: formatPercent(point.batteryPct),
-          }}
-        />
-        {points.length > 1 && (
-          <View>
-            <View style={styles.profile}>
-              <AltitudeProfile
-                timeline={timeline}
+        <View style={isWide && styles.fill}>
+          <Figures
+            values={{
+              Time: timeOfDay.format(new Date(point.ts)),
+              Altitude: altitude,
+              Speed: units.speed(point.hSpeed),
+              Battery: formatPercent(point.batteryPct),
+            }}
+          />
+          {points.length > 1 && (
+            <>
+              <View style={styles.profile}>
+                <AltitudeProfile
+                  timeline={timeline}
+                  atS={atS}
+                  height={isWide ? 104 : 72}
+                  onScrub={setAtS}
+                />
+              </View>
+              <Scrubber
+                label="Time in the flight"
                 atS={atS}
-                height={isWide ? 160 : 72}
+                lengthS={timeline.lengthS}
+                valueText={`${formatDuration(atS)}, altitude ${altitude}`}
                 onScrub={setAtS}
               />
-            </View>
-            <Scrubber
-              label="Time in the flight"
-              atS={atS}
-              lengthS={timeline.lengthS}
-              valueText={`${formatDuration(atS)}, altitude ${altitude}`}
-              onScrub={setAtS}
-            />
-          </View>
-        )}
-        <View style={[styles.summary, { borderColor: colors.border }]}>{summary}</View>
+            </>
+          )}
+        </View>
+        <View style={[isWide ? styles.summaryBeside : styles.summaryUnder, rule]}>{summary}</View>
       </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  replay: { flex: 1 },
-  beside: { flexDirection: 'row' },
-  map: { flex: 1 },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
   panelUnder: { flexGrow: 0, maxHeight: '60%', borderTopWidth: 1 },
   panelBeside: { flexGrow: 0, maxWidth: '60%', borderLeftWidth: 1 },
-  content: { gap: space.md, padding: space.lg },
-  // By half a slider's thumb, so that the thumb stays under the cursor.
-  profile: { paddingHorizontal: space.sm },
-  summary: { paddingTop: space.md, borderTopWidth: 1 },
+  content: { gap: space.sm, padding: space.lg },
+  wideContent: { flexDirection: 'row', gap: space.xl, paddingLeft: space.xl },
+  // Inset by half a slider's thumb, so that the thumb stays under the cursor.
+  profile: { marginTop: space.md, paddingHorizontal: space.sm },
+  summaryUnder: { paddingTop: space.md, borderTopWidth: 1 },
+  summaryBeside: { width: PANEL_WIDTH, paddingLeft: space.xl, borderLeftWidth: 1 },
 });

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
-import { TOUCH_TARGET } from '@/constants/theme';
+import { radius, TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { ScrubberProps } from './Scrubber';
+
+const SLIDER = {
+  height: TOUCH_TARGET,
+  margin: 0,
+  borderRadius: radius.control,
+  outlineOffset: -2,
+  cursor: 'pointer',
+};
 
 /** The browser's own slider, which answers the keyboard and screen readers. */
 export function Scrubber({ label, atS, lengthS, valueText, onScrub }: ScrubberProps): ReactElement {
@@ -14,7 +22,7 @@ export function Scrubber({ label, atS, lengthS, valueText, onScrub }: ScrubberPr
       max={lengthS}
       value={atS}
       onChange={({ target }) => onScrub(target.valueAsNumber)}
-      style={{ height: TOUCH_TARGET, margin: 0, accentColor: colors.navyLight, cursor: 'pointer' }}
+      style={{ ...SLIDER, accentColor: colors.navyLight }}
     />
   );
 }

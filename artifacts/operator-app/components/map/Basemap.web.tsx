@@ -58,8 +58,10 @@ export function Basemap({ camera, onUserMove, onFailure }: Props): ReactElement 
       map.touchZoomRotate.disableRotation();
       map.getCanvas().removeAttribute('tabindex');
       map.on('move', ({ originalEvent }) => {
+        // Jumps and resizes are moves too. A single notch of the wheel carries no original event.
+        if (!originalEvent && !map.isZooming()) return;
         const { lat, lng } = map.getCenter();
-        if (originalEvent) reportMove({ centre: { lat, lon: lng }, zoom: map.getZoom() });
+        reportMove({ centre: { lat, lon: lng }, zoom: map.getZoom() });
       });
     }
     open().catch(() => reportFailure());
