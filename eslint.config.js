@@ -34,6 +34,8 @@ export default defineConfig(
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
+  // The app's config runs in Node, where process.env is an ordinary object.
+  { files: TOOL_CONFIGS, rules: { 'expo/no-env-var-destructuring': 'off' } },
 
   js.configs.recommended,
   {

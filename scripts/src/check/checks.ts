@@ -33,7 +33,7 @@ export const CHECKS: Record<string, () => Promise<unknown>> = {
   build: () => run`pnpm build`,
   lint: () => run`eslint --max-warnings 0`,
   types: () => run`pnpm --recursive --no-bail --workspace-concurrency 1 typecheck`,
-  unused: () => run`knip`,
+  unused: () => run`knip --no-config-hints`,
   format: () => run`prettier --check .`,
   config: () => expo('config', '--type', 'introspect'),
 };
