@@ -42,7 +42,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { LSApplicationQueriesSchemes: identityScheme ? [identityScheme] : [] },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      LSApplicationQueriesSchemes: identityScheme ? [identityScheme] : [],
+    },
   },
   android: {
     package: APP_ID,

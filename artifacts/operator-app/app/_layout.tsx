@@ -2,10 +2,9 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullPageNotice } from '@/components/FullPageNotice';
+import { GestureRoot } from '@/components/GestureRoot';
 import { SessionProvider } from '@/context/SessionContext';
-import { ToastProvider } from '@/context/ToastContext';
 import { useFontsReady } from '@/hooks/useFontsReady';
 import { keepShellOffline } from '@/services/cache/shell';
 import { serviceProblem } from '@/services/service';
@@ -23,17 +22,15 @@ export default function RootLayout(): ReactElement | null {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <StatusBar style="light" />
       {serviceProblem ? (
         <FullPageNotice icon="lock" title="Cannot connect safely" message={serviceProblem} />
       ) : (
         <SessionProvider>
-          <ToastProvider>
-            <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
-          </ToastProvider>
+          <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
         </SessionProvider>
       )}
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams, type Href } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SignInScreen } from '@/components/signIn/SignInScreen';
 import { useSessionStatus } from '@/context/SessionContext';
@@ -9,6 +9,6 @@ export default function SignInRoute(): ReactElement | null {
   const { next } = useLocalSearchParams();
 
   if (status === 'starting') return null;
-  if (status === 'signedIn') return <Redirect href={pathInApp(next) as Href} withAnchor />;
+  if (status === 'signedIn') return <Redirect href={pathInApp(next)} />;
   return <SignInScreen refused={status === 'refused'} />;
 }

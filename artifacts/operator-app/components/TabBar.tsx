@@ -25,25 +25,30 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const tabs = TABS.map(({ route, label, icon }) => {
     const selected = state.routes[state.index]?.name === route;
     const ink = selected ? colors.text : colors.textMuted;
+    const name = (
+      <Text variant={inline ? 'label' : 'badge'} color={ink} maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    );
     return (
       <Touchable
         key={route}
         role="tab"
         aria-selected={selected}
         onPress={() => navigation.navigate(route)}
-        style={[
-          styles.tab,
-          inline && styles.inlineTab,
-          wide ? styles.sideTab : styles.bottomTab,
-          wide && { backgroundColor: selected ? colors.golden : colors.card },
-        ]}
+        style={[styles.tab, !wide && styles.bottomTab]}
       >
-        <View style={!wide && [styles.pill, selected && { backgroundColor: colors.golden }]}>
+        <View
+          style={[
+            styles.pill,
+            wide && styles.sidePill,
+            selected && { backgroundColor: colors.golden },
+          ]}
+        >
           <Icon name={icon} color={ink} />
+          {inline && name}
         </View>
-        <Text variant={inline ? 'label' : 'badge'} color={ink} maxFontSizeMultiplier={1.4}>
-          {label}
-        </Text>
+        {!inline && name}
       </Touchable>
     );
   });
@@ -73,11 +78,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  tab: { minHeight: TOUCH_TARGET, alignItems: 'center', gap: 2 },
-  inlineTab: { flexDirection: 'row', gap: space.sm },
+  tab: { minHeight: TOUCH_TARGET, gap: 2 },
   bottomBar: { flexDirection: 'row', borderTopWidth: 1 },
-  bottomTab: { flex: 1, justifyContent: 'center', paddingVertical: 6 },
-  pill: { paddingHorizontal: space.lg, paddingVertical: 5, borderRadius: radius.pill },
+  bottomTab: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 6 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: 5,
+    borderRadius: radius.pill,
+  },
   sideBar: { width: 224 },
   brand: {
     flexDirection: 'row',
@@ -87,5 +98,10 @@ const styles = StyleSheet.create({
     paddingBottom: 14,
   },
   sideTabs: { flex: 1, gap: space.xs, padding: space.md, borderRightWidth: 1 },
-  sideTab: { gap: space.md, paddingHorizontal: space.md, borderRadius: radius.control },
+  sidePill: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
 });

@@ -13,6 +13,8 @@ const colors = {
   page: '#EEF3FA',
   card: '#FFFFFF',
   well: '#DDE8F5',
+  /** The ground of readings that are no longer fresh. */
+  stale: '#E4E7EB',
   border: '#C8D8E8',
   scrim: 'rgba(13, 27, 42, 0.6)',
 

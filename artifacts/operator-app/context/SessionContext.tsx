@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
 import {
   createContext,
   use,
@@ -14,7 +15,9 @@ const SessionContext = createContext<Session | null>(null);
 
 export function SessionProvider({ children }: { children: ReactNode }): ReactElement {
   const [session] = useState(() => new Session());
-  useEffect(() => session.start(), [session]);
+  // The sign-in pop-up shares storage and cookie with its opener, and must touch neither.
+  const inPopup = usePathname() === '/signed-in';
+  useEffect(() => (inPopup ? undefined : session.start()), [session, inPopup]);
 
   return (
     <SessionContext value={session}>

@@ -1,4 +1,4 @@
-import { configureRequests } from '@remote-drone/rest-contract/client';
+import { configureRequests, getGetMeQueryOptions } from '@remote-drone/rest-contract/client';
 import { TokenKeeper, type CodeGrant } from '@remote-drone/rest-contract/tokens';
 import { focusManager, type QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
@@ -73,7 +73,10 @@ export class Session {
     await this.tokens.exchangeCode(grant);
     this.storeWasLocked = false;
     this.queryClient.clear();
-    this.begin();
+    this.startMirroring();
+    // With the user at hand the screens mount at once; the router forgets the address of late ones.
+    await this.queryClient.prefetchQuery({ ...getGetMeQueryOptions(), networkMode: 'always' });
+    if (this.tokens.signedIn) this.setStatus('signedIn');
   }
 
   private async restore(): Promise<void> {
@@ -81,14 +84,13 @@ export class Session {
     const [restoring] = await Promise.allSettled([this.tokens.restore()]);
     // Storage that cannot be read now may still hold a sign-in, so nothing is erased.
     this.storeWasLocked = restoring.status === 'rejected';
-    if (this.tokens.signedIn) this.begin();
-    else this.setStatus('anonymous');
+    if (this.tokens.signedIn) this.startMirroring();
+    this.setStatus(this.tokens.signedIn ? 'signedIn' : 'anonymous');
   }
 
-  private begin(): void {
+  private startMirroring(): void {
     this.stopMirroring?.();
     this.stopMirroring = mirrorQueries(this.queryClient, this.offline);
-    this.setStatus('signedIn');
   }
 
   private end(status: SessionStatus): void {

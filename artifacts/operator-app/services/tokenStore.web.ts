@@ -24,7 +24,5 @@ export const tokenStore: TokenStore = {
     if (state === 'closed') await finishSignOut();
     return state === 'open' ? {} : null;
   },
-  async save(signIn) {
-    localStorage.setItem(KEY, signIn ? 'open' : 'closed');
-  },
+  save: (signIn) => Promise.resolve(localStorage.setItem(KEY, signIn ? 'open' : 'closed')),
 };

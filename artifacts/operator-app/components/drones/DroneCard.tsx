@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   grow: { flex: 1 },
   tile: {
+    alignSelf: 'flex-start',
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
     alignItems: 'center',

@@ -47,12 +47,10 @@ export function DeletionSection(): ReactElement {
         onPress={() => setConfirming(true)}
       />
       <ConfirmDialog
-        modal
         visible={confirming}
         title="Request data deletion?"
         message="Once the administrator has carried it out, your account and personal data cannot be brought back."
         confirmLabel="Send request"
-        tone="danger"
         onCancel={() => setConfirming(false)}
         onConfirm={() => {
           setConfirming(false);

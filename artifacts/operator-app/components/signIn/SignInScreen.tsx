@@ -57,7 +57,7 @@ export function SignInScreen({ refused }: { refused: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1 },
+  page: { flexGrow: 1, overflow: 'hidden' },
   row: { flexDirection: 'row' },
   sheet: {
     alignItems: 'center',

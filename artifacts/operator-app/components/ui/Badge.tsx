@@ -21,7 +21,7 @@ export function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
       ) : (
         <View style={[styles.dot, { backgroundColor: accent }]} />
       )}
-      <Text variant="badge" color={text} numberOfLines={1} style={styles.label}>
+      <Text variant="badge" color={text} tabular numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>

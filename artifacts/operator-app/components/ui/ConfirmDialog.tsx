@@ -3,7 +3,6 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Button } from './Button';
-import { DialogLayer } from './DialogLayer';
 import { Text } from './Text';
 
 interface Props {
@@ -11,63 +10,54 @@ interface Props {
   title: string;
   message: string;
   confirmLabel: string;
-  tone?: 'primary' | 'danger';
-  /** Covers the whole window. Otherwise it covers only its parent, and the sticks stay in reach. */
-  modal?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** Unlike a system alert, it never stops the app's timers. */
+/** For a step that cannot be undone. A system alert would do nothing on the website. */
 export function ConfirmDialog({
   visible,
   title,
   message,
   confirmLabel,
-  tone = 'primary',
-  modal = false,
   onConfirm,
   onCancel,
-}: Props): ReactElement | null {
+}: Props): ReactElement {
   const { colors, shadows } = useTheme();
-  if (!visible) return null;
-
-  const dialog = (
-    <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
-      <View style={[styles.dialog, shadows.floating, { backgroundColor: colors.card }]}>
-        <ScrollView contentContainerStyle={styles.words}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text color={colors.textMuted}>{message}</Text>
-        </ScrollView>
-        <View style={styles.buttons}>
-          <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.button} />
-          <Button label={confirmLabel} variant={tone} onPress={onConfirm} style={styles.button} />
-        </View>
-      </View>
-    </View>
-  );
-
-  return modal ? (
+  return (
     <Modal
+      visible={visible}
       transparent
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onCancel}
     >
-      {dialog}
+      <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+        <View style={[styles.dialog, shadows.floating, { backgroundColor: colors.card }]}>
+          <ScrollView contentContainerStyle={styles.words}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text color={colors.textMuted}>{message}</Text>
+          </ScrollView>
+          <View style={styles.buttons}>
+            <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.button} />
+            <Button
+              label={confirmLabel}
+              variant="danger"
+              onPress={onConfirm}
+              style={styles.button}
+            />
+          </View>
+        </View>
+      </View>
     </Modal>
-  ) : (
-    <DialogLayer label={title} onDismiss={onCancel}>
-      {dialog}
-    </DialogLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.md },
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   dialog: {
     width: '100%',
     maxWidth: 400,

@@ -57,11 +57,11 @@ export class OfflineStore {
   /** Writing for another user discards everything of the previous one. */
   async write(userId: string, key: string, { data, lastSyncedAt }: Cached): Promise<void> {
     await this.inTurn(async () => {
+      await this.writeFile({ version: VERSION, key, userId, data });
       const others = userId === this.userId ? this.states.filter((state) => state.key !== key) : [];
       this.userId = userId;
       this.states = newestThatFit([{ key, lastSyncedAt }, ...others]);
       await this.removeUnlisted();
-      await this.writeFile({ version: VERSION, key, userId, data });
       await this.writeFile({ version: VERSION, key: SYNC_STATE, userId, data: this.states });
     });
   }

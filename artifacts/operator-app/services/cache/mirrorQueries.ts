@@ -39,7 +39,7 @@ export function mirrorQueries(client: QueryClient, store: OfflineStore): () => v
   }
 
   const unsubscribe = client.getQueryCache().subscribe((event) => {
-    const query: Query = event.query;
+    const query = event.query as Query;
     if (!isKeptOffline(query.queryHash)) return;
     if (event.type === 'added') void fill(query);
     if (event.type !== 'updated' || event.action.type !== 'success') return;

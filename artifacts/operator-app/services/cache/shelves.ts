@@ -1,7 +1,8 @@
-/** What is kept for offline use, by the first part of a query's key, and how many of each. */
+/** What is kept for offline use, by a query's key, and how many of each. */
 const SHELVES = [
   { holds: /^\["\/api\/(me|drones)"\]$/, room: 2 },
-  { holds: /^\["\/api\/flights"/, room: 8 },
+  { holds: /^\["\/api\/flights",\{\}\]$/, room: 1 },
+  { holds: /^\["\/api\/flights",\{"/, room: 8 },
   { holds: /^\["\/api\/flights\/[^/"]+"/, room: 20 },
   { holds: /^\["\/api\/flights\/[^/"]+\/points"/, room: 10 },
 ];
