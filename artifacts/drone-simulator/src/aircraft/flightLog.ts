@@ -13,7 +13,10 @@ export type FlightLog = [LogEntry, ...LogEntry[]];
 
 // Strict, because a misspelt field would otherwise play as a reading that the aircraft lacks.
 const lineSchema = z.strictObject({
-  ...telemetrySampleSchema.omit({ ts: true }).shape,
+  ...telemetrySampleSchema.shape,
+  // Telemetry saved from the service has these two, which a replay makes anew.
+  ts: z.unknown().optional(),
+  droneId: z.unknown().optional(),
   t: z.number().nonnegative(),
 });
 
@@ -23,7 +26,7 @@ function parseLine(line: string, previous: LogEntry | undefined): LogEntry {
     const causes = parsed.error.issues.map(({ path, message }) => [...path, message].join(': '));
     throw new Error(causes.join('; '));
   }
-  const { t, ...readings } = parsed.data;
+  const { t, ts, droneId, ...readings } = parsed.data;
   if (previous && t < previous.t) throw new Error(`t goes back from ${previous.t} to ${t}`);
   return { t, readings };
 }

@@ -25,6 +25,11 @@ test('times count from the first line, and a missing reading is unknown', async 
   ]);
 });
 
+test('the drone and time of saved telemetry are not replayed', async () => {
+  const saved = await read('{"t":0,"droneId":"other","ts":"2026-01-01T00:00:00.000Z"}');
+  expect(saved).toEqual(await read('{"t":0}'));
+});
+
 test('a file saved on Windows, with blank lines, reads as a clean one', async () => {
   const saved = await read(`\uFEFF${FIRST}\r\n\r\n ${SECOND} \r\n`);
   expect(saved).toEqual(await read(`${FIRST}\n${SECOND}`));
