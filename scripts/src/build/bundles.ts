@@ -26,12 +26,11 @@ const RUNTIME_FOLDERS = ['lib/database/migrations', 'artifacts/drone-simulator/c
 // Bundled CommonJS packages still require() Node's own modules.
 const DEFINE_REQUIRE = `const require = (await import('node:module')).createRequire(import.meta.url);`;
 
-export async function buildBundles(): Promise<void> {
+async function bundle([name, entryPoint]: [string, string]): Promise<void> {
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ENTRY_POINTS,
-    outdir: join(DIST, 'bin'),
-    outExtension: { '.js': '.mjs' },
+    entryPoints: [entryPoint],
+    outfile: join(DIST, 'bin', `${name}.mjs`),
     bundle: true,
     platform: 'node',
     format: 'esm',
@@ -39,9 +38,13 @@ export async function buildBundles(): Promise<void> {
     // These bring data or WebAssembly files, so the package installs them whole.
     external: Object.keys(manifest.dependencies),
     banner: { js: DEFINE_REQUIRE },
-    // oidc-provider names its records and errors after their classes.
-    keepNames: true,
+    // oidc-provider names its records after their classes. Elsewhere it would slow every closure.
+    keepNames: name === 'identity',
   });
+}
+
+export async function buildBundles(): Promise<void> {
+  await Promise.all(Object.entries(ENTRY_POINTS).map(bundle));
 
   for (const folder of RUNTIME_FOLDERS) {
     const copy = join(DIST, basename(folder));
