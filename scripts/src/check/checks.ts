@@ -1,9 +1,12 @@
-import { join } from 'node:path';
 import { execa } from 'execa';
 import { expo } from '../expo';
-import { APP, fingerprint, ROOT } from '../workspace';
+import { fingerprint, ROOT } from '../workspace';
 
 const GENERATED = ['lib/rest-contract/src/generated/**', 'lib/database/migrations/**'];
+
+// The export shows that every import resolves on both phones, so it skips the costly last steps.
+const PHONE_EXPORT =
+  '-p ios -p android --no-minify --no-bytecode --max-workers 1 --output-dir dist/phones';
 
 /** Stays quiet unless it fails; then the error holds its output. */
 const run = execa({ cwd: ROOT, preferLocal: true, stdin: 'ignore' });
@@ -18,18 +21,7 @@ export async function checkGeneratedCode(): Promise<void> {
 
 /** Work that only needs CPU, and may run side by side. The longest come first. */
 export const CHECKS: Record<string, () => Promise<unknown>> = {
-  // Expo's Hermes compiler is not built for Linux on Arm.
-  phones: () =>
-    expo(
-      'export',
-      '-p',
-      'ios',
-      '-p',
-      'android',
-      '--no-bytecode',
-      '--output-dir',
-      join(APP, 'dist/phones'),
-    ),
+  phones: () => expo('export', ...PHONE_EXPORT.split(' ')),
   build: () => run`pnpm build`,
   lint: () => run`eslint --max-warnings 0`,
   types: () => run`pnpm --recursive --no-bail --workspace-concurrency 1 typecheck`,
