@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Simulator } from '@remote-drone/test-stack';
+import type { Simulator, User } from '@remote-drone/test-stack';
 import { expect, test as base, signIn } from '../support';
 
 export const NEUTRAL = { throttle: 0, yaw: 0, pitch: 0, roll: 0 };
@@ -73,18 +73,44 @@ export async function expectOwner(simulator: Simulator, owner: 'pic' | 'remote')
   await expect.poll(async () => (await simulator.state()).owner).toBe(owner);
 }
 
+async function recordOf(user: User, { droneId }: { droneId: string }) {
+  return (await user.api(`/drones/${droneId}/control-sessions`)).body;
+}
+
+/** Waits until the drone's newest record has these fields, and gives it. */
+export async function expectLatestSession(user: User, drone: { droneId: string }, fields: object) {
+  const latest = async () => (await recordOf(user, drone))[0];
+  await expect.poll(latest).toMatchObject(fields);
+  return latest();
+}
+
 /** The hand-over record, newest first, as "state/endReason". */
 export async function expectRecord({ operator, simulator }, ...endings: string[]) {
   await expect
     .poll(async () => {
-      const { body } = await operator.api(`/drones/${simulator.droneId}/control-sessions`);
-      return body.map(({ state, endReason }) => `${state}/${endReason}`);
+      const record = await recordOf(operator, simulator);
+      return record.map(({ state, endReason }) => `${state}/${endReason}`);
     })
     .toEqual(endings);
 }
 
-export async function openDrone(page: Page, simulator: Simulator) {
-  await page.goto(`/drones/${simulator.droneId}`);
+/** From now on, counts the loaded sounds that are played, and the alarm vibrations. */
+export async function listenForAlarms(page: Page) {
+  const alarms = await page.evaluateHandle(() => {
+    const counts = { heard: 0, felt: 0 };
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      counts.heard += Number(this.duration > 0);
+      return play.call(this);
+    };
+    navigator.vibrate = (pattern) => Boolean((counts.felt += Number(pattern.length > 3)));
+    return counts;
+  });
+  return () => alarms.jsonValue();
+}
+
+export async function openDrone(page: Page, { droneId }: { droneId: string }) {
+  await page.goto(`/drones/${droneId}`);
   await expect(page.getByTestId('reading-age')).toContainText('Live');
 }
 

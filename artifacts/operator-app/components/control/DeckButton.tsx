@@ -59,7 +59,8 @@ export function DeckButton({
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

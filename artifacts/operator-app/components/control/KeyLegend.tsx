@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
+import { BORDER_WIDTH, radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 const LEGEND = [
@@ -15,7 +15,12 @@ const LEGEND = [
 export function KeyLegend(): ReactElement {
   const { colors } = useTheme();
   return (
-    <View testID="key-legend" role="list" aria-label="Keyboard" style={styles.legend}>
+    <View
+      testID="key-legend"
+      role="list"
+      aria-label="Keyboard"
+      style={[styles.legend, { borderColor: colors.navyRaised }]}
+    >
       {LEGEND.map(({ keys, action }) => (
         <View key={action} role="listitem" style={styles.row}>
           <View style={styles.keys}>
@@ -27,9 +32,7 @@ export function KeyLegend(): ReactElement {
               </View>
             ))}
           </View>
-          <Text variant="detail" color={colors.textOnDarkMuted}>
-            {action}
-          </Text>
+          <Text color={colors.textOnDarkMuted}>{action}</Text>
         </View>
       ))}
     </View>
@@ -41,15 +44,20 @@ export function KeyLegendLine(): ReactElement {
   const { colors } = useTheme();
   return (
     <Text testID="key-legend" variant="caption" color={colors.textOnDarkMuted} style={styles.line}>
-      W S throttle · A D yaw · Arrows pitch, roll · Space Hold
+      W S throttle · A D yaw · Arrows move · Space Hold
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { gap: space.sm },
+  legend: {
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.card,
+    borderWidth: BORDER_WIDTH,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  keys: { width: 64, flexDirection: 'row', gap: space.xs },
+  keys: { width: 72, flexDirection: 'row', gap: space.xs },
   key: {
     flex: 1,
     alignItems: 'center',
@@ -58,5 +66,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: 3,
   },
-  line: { textAlign: 'center' },
+  line: { textAlign: 'center', paddingVertical: 2 },
 });

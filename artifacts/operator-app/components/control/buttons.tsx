@@ -16,10 +16,12 @@ const ORDER_ICONS = { hold: 'pause', rth: 'home', land: 'download' } as const;
 interface OrderButtonProps {
   order: Order;
   onOrder: (order: Order) => void;
+  /** Leaves out the icon. */
+  narrow?: boolean;
 }
 
 /** Return Home and Land turn golden while the aircraft reports doing them. */
-export function OrderButton({ order, onOrder }: OrderButtonProps): ReactElement {
+export function OrderButton({ order, onOrder, narrow }: OrderButtonProps): ReactElement {
   const isLive = useOperator(({ phase }) => phase === 'active');
   const isUnderWay = useOperator(({ session }) => session?.doing === order);
   const hasNoHome = useOperator(
@@ -29,7 +31,7 @@ export function OrderButton({ order, onOrder }: OrderButtonProps): ReactElement 
   return (
     <DeckButton
       label={ORDER_NAMES[order]}
-      icon={hasNoHome ? undefined : ORDER_ICONS[order]}
+      icon={narrow || hasNoHome ? undefined : ORDER_ICONS[order]}
       note={hasNoHome ? 'No home point' : undefined}
       look={order === 'hold' ? 'white' : look}
       disabled={!isLive || hasNoHome}
@@ -99,12 +101,13 @@ export function PrecisionSwitch(): ReactElement {
 
 const styles = StyleSheet.create({
   precision: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
+    gap: 6,
+    paddingLeft: space.xs,
     borderRadius: radius.control,
   },
   track: { width: 36, flexDirection: 'row', padding: 3, borderRadius: radius.pill },

@@ -15,3 +15,6 @@ export const STICKS = {
 } as const;
 
 export type Side = keyof typeof STICKS;
+
+/** A small window shrinks the sticks. Nothing that happens in flight does. */
+export const STICK_SIZE = 168;

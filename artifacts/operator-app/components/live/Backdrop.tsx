@@ -20,7 +20,7 @@ interface Props {
 }
 
 const MIN_TILE_WIDTH = 176;
-const TILE_SHARE_OF_WIDTH = 0.4;
+const TILE_SHARE_OF_WIDTH = 0.46;
 
 /** The map, and the video over it. */
 export function Backdrop({ droneId, covered, video, onResizeVideo }: Props): ReactElement {
@@ -37,11 +37,13 @@ export function Backdrop({ droneId, covered, video, onResizeVideo }: Props): Rea
 
   const isFull = video === 'full';
   const freeWidth = window.width - free.left - free.right;
+  const tileWidth = Math.max(MIN_TILE_WIDTH, freeWidth * TILE_SHARE_OF_WIDTH);
   const tile: ViewStyle = {
     top: free.top + space.sm,
-    left: free.left + space.sm,
-    width: Math.max(MIN_TILE_WIDTH, freeWidth * TILE_SHARE_OF_WIDTH),
+    right: free.right + space.sm,
+    width: tileWidth,
   };
+  const besideTile = { ...free, right: free.right + tileWidth };
   // Only a phone on its side has no room for the picture but under the sticks.
   const full: ViewStyle = {
     top: 0,
@@ -57,7 +59,7 @@ export function Backdrop({ droneId, covered, video, onResizeVideo }: Props): Rea
 
   return (
     <>
-      <DroneMap droneId={droneId} insets={free} />
+      <DroneMap droneId={droneId} insets={video === 'tile' ? besideTile : free} />
       {video !== 'off' && (
         <View style={[styles.video, isFull ? full : [styles.tile, shadows.floating, tile]]}>
           <VideoOverlay

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
-import { BottomDeck, DeskDeck, LeftWing, RightWing } from '@/components/control/decks';
+import { BottomDeck, DeskDeck } from '@/components/control/decks';
 import { OrderConfirmation } from '@/components/control/OrderConfirmation';
 import { useOrders } from '@/components/control/useOrders';
+import { LeftWing, RightWing, WingBridge } from '@/components/control/wings';
 import { radius, space } from '@/constants/theme';
 import { useOperator } from '@/hooks/useOperator';
 import type { Snapshot } from '@/services/operatorLink';
@@ -28,7 +29,7 @@ function panelStyle(
   if (arrangement === 'desk') return styles.card;
   const paddingBottom = safe.bottom + space.sm;
   if (arrangement === 'upright') return [styles.sheet, !hasControls && { paddingBottom }];
-  if (hasControls) return { paddingBottom };
+  if (hasControls) return null;
   return [styles.side, { paddingBottom, paddingRight: safe.right + space.lg }];
 }
 
@@ -53,7 +54,7 @@ export function Cockpit({
   const isPanelBeside = arrangement === 'sideways' && !hasControls && video !== 'full';
   const panel =
     video === 'full' ? (
-      <ReadingStrip atBottomEdge={!has('upright')} />
+      <ReadingStrip atBottomEdge={!hasControls || arrangement === 'desk'} />
     ) : (
       <DronePanel
         brief={hasControls && arrangement !== 'desk'}
@@ -64,6 +65,15 @@ export function Cockpit({
       />
     );
 
+  const confirmation = unconfirmed && (
+    <OrderConfirmation
+      key={unconfirmed}
+      order={unconfirmed}
+      onConfirm={confirm}
+      onCancel={cancel}
+    />
+  );
+
   return (
     <LiveLayout
       backdrop={(covered) => (
@@ -73,23 +83,21 @@ export function Cockpit({
       panel={
         <>
           {!isPanelBeside && panel}
-          {unconfirmed && (
-            <OrderConfirmation
-              key={unconfirmed}
-              order={unconfirmed}
-              onConfirm={confirm}
-              onCancel={cancel}
-            />
-          )}
+          {arrangement !== 'desk' && confirmation}
         </>
       }
-      bottom={has('upright') && <BottomDeck onOrder={ask} />}
+      bottom={
+        <>
+          {has('upright') && <BottomDeck onOrder={ask} />}
+          {has('sideways') && <WingBridge />}
+        </>
+      }
       left={has('sideways') && <LeftWing seeThrough={video === 'full'} />}
       right={
         <>
           {isPanelBeside && panel}
           {has('sideways') && <RightWing seeThrough={video === 'full'} onOrder={ask} />}
-          {has('desk') && <DeskDeck onOrder={ask} />}
+          {has('desk') && <DeskDeck onOrder={ask} confirmation={confirmation} />}
         </>
       }
     />

@@ -6,15 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useOperator } from '@/hooks/useOperator';
 import { useTheme } from '@/hooks/useTheme';
+import type { Snapshot } from '@/services/operatorLink';
 import { ReadingGrid } from './ReadingGrid';
-import {
-  ageStatus,
-  DETAIL_READINGS,
-  fixStatus,
-  KEY_READINGS,
-  OTHER_READINGS,
-  remoteStatus,
-} from './readings';
+import { DETAIL_READINGS, KEY_READINGS, OTHER_READINGS } from './readings';
+import { ageStatus, fixStatus, remoteStatus, type Status } from './statuses';
 import { Unfold } from './Unfold';
 import { useArrangement } from './useArrangement';
 
@@ -79,13 +74,13 @@ export function DronePanel({
           tabIndex={0}
           style={isDesk ? styles.deskReadings : styles.readings}
         >
-          <ReadingGrid readings={KEY_READINGS} columns={4} size={isDesk ? 'heading' : 'title'} />
+          <ReadingGrid readings={KEY_READINGS} columns={4} size={isDesk ? 'display' : 'heading'} />
           {!brief && others}
           <Unfold open={expanded}>
             {brief && others}
             <ReadingGrid readings={DETAIL_READINGS} columns={isDesk ? 4 : 2} size="label" />
             <Text variant="caption" color={colors.textMuted} style={styles.footnote}>
-              Altitude AGL is the height above the take-off point, not above the ground below.
+              Alt AGL is the height above the take-off point, not above the ground below.
             </Text>
           </Unfold>
         </ScrollView>
@@ -96,7 +91,7 @@ export function DronePanel({
 }
 
 interface StatusBadgeProps {
-  select: typeof remoteStatus;
+  select: (snapshot: Snapshot) => Status | null;
   testID?: string;
 }
 
@@ -113,7 +108,8 @@ function StatusBadge({ select, testID }: StatusBadgeProps): ReactElement | null 
 
 const styles = StyleSheet.create({
   panel: {
-    flexShrink: 1,
+    // Far more readily than the banners above it.
+    flexShrink: 1000,
     overflow: 'hidden',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

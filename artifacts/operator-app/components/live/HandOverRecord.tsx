@@ -20,6 +20,7 @@ import { usePageInsets } from '@/hooks/usePageInsets';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDuration } from '@/utils/format';
+import { formatInstant } from './instants';
 
 const LIST_WIDTH = 760;
 
@@ -31,16 +32,11 @@ const ENDINGS = {
   timeout: { label: 'Timed out', tone: 'neutral' },
 } as const;
 
-const dayAndTime = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'medium' });
-const time = new Intl.DateTimeFormat(undefined, { timeStyle: 'medium' });
-
 function periodOf({ startedAt, endedAt }: ControlSession): string {
-  const start = new Date(startedAt);
-  if (!endedAt) return `Since ${dayAndTime.format(start)}`;
-  const end = new Date(endedAt);
-  const until = (end.toDateString() === start.toDateString() ? time : dayAndTime).format(end);
-  const duration = formatDuration((end.getTime() - start.getTime()) / 1000);
-  return `${dayAndTime.format(start)} – ${until} · ${duration}`;
+  const from = formatInstant(startedAt);
+  if (!endedAt) return `Since ${from}`;
+  const duration = formatDuration((Date.parse(endedAt) - Date.parse(startedAt)) / 1000);
+  return `${from} – ${formatInstant(endedAt, startedAt)} · ${duration}`;
 }
 
 /** Who asked for one drone, when, and how it ended. */

@@ -1,7 +1,7 @@
 import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { useLink } from '@/context/LinkContext';
 import { useOperator } from '@/hooks/useOperator';
@@ -20,7 +20,7 @@ export function NoticeStack(): ReactElement {
   }, []);
 
   return (
-    <View>
+    <View style={styles.stack}>
       {notices.map((notice) => (
         <NoticeBanner key={notice.message} notice={notice} siren={siren} />
       ))}
@@ -47,3 +47,7 @@ function NoticeBanner({ notice, siren }: { notice: Notice; siren: AudioPlayer })
   };
   return <Banner {...{ message, detail, tone, icon }} action={action && actions[action]} />;
 }
+
+const styles = StyleSheet.create({
+  stack: { flexShrink: 1, gap: 1, overflow: 'hidden' },
+});

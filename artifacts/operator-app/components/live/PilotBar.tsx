@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -12,12 +12,15 @@ import { UNKNOWN } from '@/utils/format';
 import { headlineOf } from './headline';
 import { useArrangement } from './useArrangement';
 
+const SMALL_PHONE_WIDTH = 360;
+
 const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
 
 /** Says who is flying. It is golden while that is this operator, and at no other time. */
 export function PilotBar({ droneName }: { droneName: string }): ReactElement {
   const { colors } = useTheme();
   const safe = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const arrangement = useArrangement();
   const { title, activity } = useOperator(headlineOf);
   const isMine = useOperator(({ whoIsFlying }) => whoIsFlying === 'you');
@@ -28,7 +31,8 @@ export function PilotBar({ droneName }: { droneName: string }): ReactElement {
 
   const ink = isMine ? colors.navy : colors.textOnDark;
   const softInk = isMine ? colors.navy : colors.textOnDarkMuted;
-  const isLarge = arrangement === 'desk' || (isMine && arrangement === 'upright');
+  const hasRoom = isMine && arrangement === 'upright' && width >= SMALL_PHONE_WIDTH;
+  const isLarge = arrangement === 'desk' || hasRoom;
   const padding = arrangement === 'sideways' ? space.xs : space.sm;
   return (
     <View

@@ -20,7 +20,7 @@ export function ReadingStrip({ atBottomEdge }: { atBottomEdge: boolean }): React
         atBottomEdge && [styles.floating, { marginBottom: safe.bottom + space.sm }],
       ]}
     >
-      <ReadingGrid readings={KEY_READINGS} columns={4} size="title" />
+      <ReadingGrid readings={KEY_READINGS} columns={4} size="heading" />
     </View>
   );
 }

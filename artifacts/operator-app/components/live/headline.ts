@@ -19,6 +19,11 @@ function sessionActivity({ doing, pendingOrder, onGround, ...session }: SessionV
   return doing === 'sticks' && isPushed ? 'Following your sticks' : 'Holding position';
 }
 
+function whereabouts(isFlying: boolean | null | undefined): string {
+  if (isFlying == null) return 'Online';
+  return isFlying ? 'In the air' : 'On the ground';
+}
+
 function silence({ outage, drone, freshness, unconfirmed }: Snapshot): Headline {
   const title = 'No report from the drone';
   if (outage) {
@@ -36,8 +41,8 @@ function silence({ outage, drone, freshness, unconfirmed }: Snapshot): Headline 
 
 export function headlineOf(snapshot: Snapshot): Headline {
   const { phase, session, whoIsFlying, drone, telemetry } = snapshot;
-  const whereabouts = telemetry?.isFlying ? 'In the air' : 'On the ground';
-  const activity = phase === 'requesting' ? 'Asking for control…' : whereabouts;
+  const activity =
+    phase === 'requesting' ? 'Asking for control…' : whereabouts(telemetry?.isFlying);
   switch (whoIsFlying) {
     case 'you':
       return {

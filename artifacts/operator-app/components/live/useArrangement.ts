@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { HAS_KEYBOARD } from '@/components/control/useFlightKeys';
 import { useIsWide } from '@/hooks/useIsWide';
 
 /** A phone held upright, a phone on its side, or a desktop window. */
@@ -6,6 +7,7 @@ export type Arrangement = 'upright' | 'sideways' | 'desk';
 
 export function useArrangement(): Arrangement {
   const { width, height } = useWindowDimensions();
-  if (useIsWide()) return 'desk';
+  // A tablet is held in two hands, so it needs a stick at each side as a phone does.
+  if (useIsWide() && HAS_KEYBOARD) return 'desk';
   return width > height ? 'sideways' : 'upright';
 }
