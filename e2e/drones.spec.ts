@@ -106,3 +106,16 @@ test('the offline copy holds no API answer, and is not served while online', asy
   expect(kept.filter((path) => path.startsWith('/api'))).toEqual([]);
   expect(kept.filter((path) => path.endsWith('.js'))).not.toEqual([]);
 });
+
+test('data that breaks a screen gives a way back, not a blank page', async ({ page, person }) => {
+  await signIn(page, person);
+  await page.context().route('**/api/drones', (route) => route.fulfill({ json: [{ id: '1' }] }));
+  await page.getByRole('button', { name: 'Refresh' }).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.context().unrouteAll();
+  await page.getByRole('button', { name: 'Restart the app' }).click();
+
+  await expect(page.getByText('No drones yet.')).toBeVisible();
+});
