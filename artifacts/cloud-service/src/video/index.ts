@@ -35,7 +35,7 @@ async function whyNoVideo(options: VideoOptions): Promise<string | null> {
   if (servesOtherMachines && !options.publishUrl) {
     return 'Set VIDEO_PUBLISH_URL to the rtmps:// address at which controllers reach this machine.';
   }
-  if (options.publishUrl && !options.tls && !options.port) {
+  if (options.publishUrl && !options.tls && options.port === undefined) {
     return 'Set VIDEO_PORT to the port to which your proxy forwards VIDEO_PUBLISH_URL.';
   }
   if (!(await isMediaServerInstalled())) {

@@ -14,12 +14,13 @@ const RESTART_DELAY_MS = 2_000;
  */
 const TETHERED_MEDIAMTX = `
   exec 3<&0
-  (trap '' INT TERM; read -r _ <&3; kill $$; rm -r "$1") >/dev/null 2>&1 &
+  (read -r _ <&3; kill $$; rm -r "$1") >/dev/null 2>&1 &
   exec mediamtx "$1/mediamtx.yml" 2>&1`;
 
 export async function isMediaServerInstalled(): Promise<boolean> {
-  const [code] = await once(spawn('/bin/sh', ['-c', 'command -v mediamtx']), 'exit');
-  return code === 0;
+  const lookUp = spawn('/bin/sh', ['-c', 'command -v mediamtx']);
+  await once(lookUp, 'exit');
+  return lookUp.exitCode === 0;
 }
 
 /** Keeps one MediaMTX running until it is closed. */
@@ -55,6 +56,8 @@ export class MediaServer {
     const child = spawn('/bin/sh', ['-c', TETHERED_MEDIAMTX, 'mediamtx', folder], {
       // The service's own settings hold secrets, and MediaMTX would obey any MTX_ variable.
       env: { PATH: process.env.PATH },
+      // Ctrl-C then reaches the service alone, which stops things in order.
+      detached: true,
       stdio: ['pipe', 'pipe', 'ignore'],
     });
     this.logger.info({ mediamtxPid: child.pid }, 'MediaMTX started');

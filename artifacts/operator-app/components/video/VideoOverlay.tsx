@@ -60,7 +60,7 @@ function Attempt({
       {state === 'frozen' && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]} />
       )}
-      <View style={[styles.notice, !fullScreen && styles.noticeInTile]}>
+      <View style={styles.notice}>
         {state === 'connecting' && (
           <ActivityIndicator aria-label="Loading video" color={colors.textOnDark} />
         )}
@@ -77,12 +77,15 @@ function Attempt({
             </View>
           )}
         </View>
-        <IconButton
-          variant="onNavy"
-          icon={fullScreen ? 'minimize' : 'maximize'}
-          label={fullScreen ? 'Exit full screen' : 'Full screen'}
-          onPress={onToggleFullScreen}
-        />
+        {/* In a small tile it would cover the retry button. */}
+        {(fullScreen || state !== 'unavailable') && (
+          <IconButton
+            variant="onNavy"
+            icon={fullScreen ? 'minimize' : 'maximize'}
+            label={fullScreen ? 'Exit full screen' : 'Full screen'}
+            onPress={onToggleFullScreen}
+          />
+        )}
       </View>
     </View>
   );
@@ -98,8 +101,6 @@ function DelayBadge({ delayMs }: { delayMs: number | null }): ReactElement {
 
 const styles = StyleSheet.create({
   notice: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xs },
-  // In a small tile the retry button would lie under the controls.
-  noticeInTile: { paddingTop: 48 },
   controls: {
     position: 'absolute',
     top: 0,

@@ -1,6 +1,10 @@
 import Hls from 'hls.js/light';
 import { CHECK_INTERVAL_MS, liveEdgeJump, RESERVE_S, type VideoPictureProps } from './playback';
 
+// hls.js would catch up only while it has over a second in hand, which is already too late.
+const CATCH_UP_ABOVE_S = RESERVE_S + 0.1;
+const CATCH_UP_RATE = 1.1;
+
 /** Plays until the returned function is called. Loaded only once a video is shown. */
 export function playHls(
   video: HTMLVideoElement,
@@ -11,7 +15,6 @@ export function playHls(
     liveSyncDuration: RESERVE_S,
     // By default each stall adds a second of delay for good.
     liveSyncOnStallIncrease: 0,
-    maxLiveSyncPlaybackRate: 1.25,
     backBufferLength: 10,
     // The parts need no repackaging, so a worker would have nothing to do.
     enableWorker: false,
@@ -26,8 +29,10 @@ export function playHls(
     const { buffered, currentTime, readyState, HAVE_CURRENT_DATA } = video;
     if (buffered.length === 0) return;
     if (hls.playingDate && readyState >= HAVE_CURRENT_DATA) onFrame(hls.playingDate.getTime());
-    const jumpToS = liveEdgeJump(currentTime, buffered.end(buffered.length - 1));
+    const bufferedToS = buffered.end(buffered.length - 1);
+    const jumpToS = liveEdgeJump(currentTime, bufferedToS);
     if (jumpToS !== null) video.currentTime = jumpToS;
+    video.playbackRate = bufferedToS - currentTime > CATCH_UP_ABOVE_S ? CATCH_UP_RATE : 1;
   }, CHECK_INTERVAL_MS);
 
   return () => {

@@ -5,7 +5,7 @@ export type FeedHealth =
   { state: 'connecting' | 'frozen' | 'unavailable' } | { state: 'live'; delayMs: number | null };
 
 // With the player's reserve and one check, a stall shows within 2 s.
-const FROZEN_AFTER_MS = 1_000;
+const FROZEN_AFTER_MS = 800;
 // A dead stream raises no error: players just go on loading.
 const UNAVAILABLE_AFTER_MS = 8_000;
 
