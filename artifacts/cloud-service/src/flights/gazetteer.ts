@@ -8,6 +8,7 @@ import { distanceM, EARTH_RADIUS_M, type Position } from '@remote-drone/link-pro
 const REACH_M = 50_000;
 const REACH_DEGREES_LAT = (REACH_M / EARTH_RADIUS_M) * (180 / Math.PI);
 
+/** From south to north. */
 interface Places {
   lats: Float32Array;
   lons: Float32Array;
@@ -20,7 +21,7 @@ interface Places {
 // does it, hands over the 5 MB that matter, and exits. It is source text, to survive bundling.
 const PACK_PLACES = `
   const { parentPort, workerData } = require('node:worker_threads');
-  const cities = require(workerData);
+  const cities = require(workerData).sort((a, b) => a.loc.coordinates[1] - b.loc.coordinates[1]);
   let end = 0;
   parentPort.postMessage({
     lats: Float32Array.from(cities, (city) => city.loc.coordinates[1]),
@@ -39,6 +40,16 @@ async function loadPlaces(): Promise<Places> {
   return places;
 }
 
+function countSouthOf(lat: number, lats: Float32Array): number {
+  let [low, high] = [0, lats.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((lats[middle] ?? 0) < lat) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** The name of the nearest town in the GeoNames data, if there is one within reach. */
 export async function nearestPlaceName(position: Position): Promise<string | null> {
   const { lats, lons, names, nameEnds } = await (loadedPlaces ??= loadPlaces());
@@ -47,10 +58,9 @@ export async function nearestPlaceName(position: Position): Promise<string | nul
 
   let name: string | null = null;
   let nearestM = REACH_M;
-  for (let index = 0; index < lats.length; index++) {
-    const lat = lats[index] ?? 0;
-    if (Math.abs(lat - position.lat) > REACH_DEGREES_LAT) continue;
-    const awayM = distanceM(position, { lat, lon: lons[index] ?? 0 });
+  const end = countSouthOf(position.lat + REACH_DEGREES_LAT, lats);
+  for (let index = countSouthOf(position.lat - REACH_DEGREES_LAT, lats); index < end; index++) {
+    const awayM = distanceM(position, { lat: lats[index] ?? 0, lon: lons[index] ?? 0 });
     if (awayM < nearestM) {
       nearestM = awayM;
       name = names.slice(nameEnds[index - 1], nameEnds[index]);
