@@ -87,9 +87,11 @@ test('flights filter by drone and by whole local days, and page', async ({
   }
   await waitForFlights(pilot, 64);
 
-  await openFlights(page, person);
+  await signIn(page, person);
+  await page.getByText('Nightly').click();
+  await page.getByRole('button', { name: 'Flights' }).click();
   const cards = page.getByTestId('flight');
-  await page.getByLabel('Drone', { exact: true }).selectOption('Nightly');
+  await expect(page.getByLabel('Drone', { exact: true })).toHaveValue(nightly.id);
   await expect(cards).toHaveCount(4);
   await page.getByLabel('From').fill('2026-05-04');
   await page.getByLabel('To', { exact: true }).fill('2026-05-04');
@@ -150,7 +152,11 @@ test('the list and an opened flight are there offline, in the chosen units', asy
   await expect(figure(page, 'Max altitude')).toHaveText('295 ft');
   await expect(page.getByTestId('map-scale')).toHaveText(/ ft$/);
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  const isSaved = async () => {
+    const syncState = await (await caches.match('/offline/sync-state.json'))?.text();
+    return Boolean(navigator.serviceWorker.controller && syncState?.includes('/points'));
+  };
+  await expect.poll(() => page.evaluate(isSaved)).toBe(true);
 
   network.cut();
   await page.reload();
