@@ -8,7 +8,7 @@ export type OrderToConfirm = Exclude<Order, 'hold'>;
 
 interface Orders {
   /** The order whose confirmation is open. */
-  unconfirmed: OrderToConfirm | null;
+  toConfirm: OrderToConfirm | null;
   /** Hold goes out at once. The others wait for `confirm`. */
   ask: (order: Order) => void;
   confirm: () => void;
@@ -20,21 +20,21 @@ export function useOrders(): Orders {
   const sessionId = useOperator((snapshot) => snapshot.sessionId);
   const [asked, setAsked] = useState<{ order: OrderToConfirm; sessionId: string } | null>(null);
   // A question never outlives the session in which it was asked.
-  const unconfirmed = asked?.sessionId === sessionId ? asked.order : null;
+  const toConfirm = asked?.sessionId === sessionId ? asked.order : null;
 
   const give = (order: Order): void => {
     link.dispatch({ type: 'orderGiven', order });
     setAsked(null);
   };
   return {
-    unconfirmed,
+    toConfirm,
     ask: (order) => {
       if (order === 'hold') give(order);
       else if (sessionId) setAsked({ order, sessionId });
     },
     confirm: () => {
-      if (!unconfirmed) return;
-      give(unconfirmed);
+      if (!toConfirm) return;
+      give(toConfirm);
       void notificationAsync(NotificationFeedbackType.Success);
     },
     cancel: () => setAsked(null),

@@ -30,7 +30,8 @@ export function Backdrop({ droneId, covered, video, onResizeVideo }: Props): Rea
   const safe = useSafeAreaInsets();
   const arrangement = useArrangement();
   const free = {
-    ...covered,
+    top: covered.top,
+    bottom: Math.max(covered.bottom, safe.bottom),
     left: Math.max(covered.left, safe.left),
     right: Math.max(covered.right, safe.right),
   };

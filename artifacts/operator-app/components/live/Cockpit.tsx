@@ -47,7 +47,7 @@ export function Cockpit({
   const isIdle = useOperator(({ phase }) => phase === 'idle');
   const hasVideo = useOperator(({ drone }) => drone?.online && drone.videoAvailable);
   const [wantedVideo, setVideo] = useState<VideoSize>('off');
-  const { unconfirmed, ask, confirm, cancel } = useOrders();
+  const { toConfirm, ask, confirm, cancel } = useOrders();
 
   const video = hasVideo && isFocused ? wantedVideo : 'off';
   const has = (deck: Arrangement): boolean => hasControls && arrangement === deck;
@@ -65,13 +65,8 @@ export function Cockpit({
       />
     );
 
-  const confirmation = unconfirmed && (
-    <OrderConfirmation
-      key={unconfirmed}
-      order={unconfirmed}
-      onConfirm={confirm}
-      onCancel={cancel}
-    />
+  const confirmation = toConfirm && (
+    <OrderConfirmation key={toConfirm} order={toConfirm} onConfirm={confirm} onCancel={cancel} />
   );
 
   return (

@@ -45,9 +45,17 @@ function NoticeBanner({ notice, siren }: { notice: Notice; siren: AudioPlayer })
     dismiss: { label: 'Dismiss', onPress: () => link.dispatch({ type: 'outcomeDismissed' }) },
     reconnect: { label: 'Retry now', onPress: () => link.open() },
   };
-  return <Banner {...{ message, detail, tone, icon }} action={action && actions[action]} />;
+  return (
+    <Banner
+      {...{ message, detail, tone, icon }}
+      action={action && actions[action]}
+      style={styles.banner}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   stack: { flexShrink: 1, gap: 1, overflow: 'hidden' },
+  // As low as its words allow, to leave a small phone some map.
+  banner: { minHeight: 0 },
 });

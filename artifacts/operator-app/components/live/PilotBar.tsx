@@ -33,7 +33,19 @@ export function PilotBar({ droneName }: { droneName: string }): ReactElement {
   const softInk = isMine ? colors.navy : colors.textOnDarkMuted;
   const hasRoom = isMine && arrangement === 'upright' && width >= SMALL_PHONE_WIDTH;
   const isLarge = arrangement === 'desk' || hasRoom;
-  const padding = arrangement === 'sideways' ? space.xs : space.sm;
+  const padding = arrangement === 'desk' ? space.sm : space.xs;
+  const name = (
+    <Text
+      variant="detail"
+      color={softInk}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      style={styles.line}
+    >
+      {droneName}
+    </Text>
+  );
+
   return (
     <View
       style={[
@@ -41,7 +53,7 @@ export function PilotBar({ droneName }: { droneName: string }): ReactElement {
         {
           backgroundColor: isMine ? colors.golden : colors.navy,
           paddingTop: safe.top + padding,
-          paddingBottom: padding,
+          paddingBottom: arrangement === 'sideways' ? space.xs : space.sm,
           paddingLeft: safe.left + space.md,
           paddingRight: safe.right + space.md,
         },
@@ -50,6 +62,7 @@ export function PilotBar({ droneName }: { droneName: string }): ReactElement {
       {isMine && <StatusBar style="dark" />}
       <IconButton icon="arrow-left" label="Back" variant="onNavy" onPress={goBack} />
       <View style={styles.words}>
+        {arrangement === 'upright' && name}
         <Text
           testID="pilot"
           role="heading"
@@ -63,12 +76,17 @@ export function PilotBar({ droneName }: { droneName: string }): ReactElement {
           {title}
         </Text>
         <View style={styles.subtitle}>
-          <Text testID="activity" variant="label" color={ink} tabular style={styles.activity}>
+          <Text
+            testID="activity"
+            variant="label"
+            color={ink}
+            tabular
+            maxFontSizeMultiplier={1.3}
+            style={styles.line}
+          >
             {activity}
           </Text>
-          <Text variant="detail" color={softInk} numberOfLines={1} style={styles.name}>
-            {droneName}
-          </Text>
+          {arrangement !== 'upright' && name}
         </View>
       </View>
       {isMine && <RoundTrip />}
@@ -101,8 +119,7 @@ const styles = StyleSheet.create({
   title: { fontSize: 20, lineHeight: 26 },
   largeTitle: { fontSize: 26, lineHeight: 32 },
   subtitle: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  activity: { flexShrink: 1 },
-  name: { flex: 1 },
+  line: { flexShrink: 1 },
   roundTrip: {
     minWidth: 76,
     alignItems: 'center',

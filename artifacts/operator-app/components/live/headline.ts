@@ -2,7 +2,7 @@ import type { SessionView } from '@remote-drone/handover';
 import { ORDER_NAMES } from '@/components/control/orders';
 import type { Snapshot } from '@/services/operatorLink';
 
-export interface Headline {
+interface Headline {
   /** Who is flying. */
   title: string;
   /** What the aircraft is doing, or why nobody can tell. */
