@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -14,20 +14,23 @@ export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
 void SplashScreen.preventAutoHideAsync();
 keepShellOffline();
 
-export default function RootLayout(): ReactElement | null {
+export default function RootLayout(): ReactElement {
   const ready = useFontsReady();
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
 
-  if (!ready) return null;
+  // The sign-in pop-up shares storage and cookie with its opener, and must touch neither.
+  const inPopup = usePathname() === '/signed-in';
+
+  // The stack is there from the first render, or the link that opened the app would be lost.
   return (
     <GestureRoot>
       <StatusBar style="light" />
       {serviceProblem ? (
         <FullPageNotice icon="lock" title="Cannot connect safely" message={serviceProblem} />
       ) : (
-        <SessionProvider>
+        <SessionProvider running={ready && !inPopup}>
           <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
         </SessionProvider>
       )}

@@ -7,8 +7,6 @@ const colors = {
   navyLight: '#2D5A8E',
   golden: '#F5A623',
   sky: '#4DADD9',
-  green: '#22A36B',
-  red: '#E53E3E',
 
   page: '#EEF3FA',
   card: '#FFFFFF',

@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { usePathname } from 'expo-router';
 import {
   createContext,
   use,
@@ -13,11 +12,15 @@ import { Session, type SessionStatus } from '@/services/Session';
 
 const SessionContext = createContext<Session | null>(null);
 
-export function SessionProvider({ children }: { children: ReactNode }): ReactElement {
+interface Props {
+  /** Until it is true the status stays `starting`, in which the screens draw nothing. */
+  running: boolean;
+  children: ReactNode;
+}
+
+export function SessionProvider({ running, children }: Props): ReactElement {
   const [session] = useState(() => new Session());
-  // The sign-in pop-up shares storage and cookie with its opener, and must touch neither.
-  const inPopup = usePathname() === '/signed-in';
-  useEffect(() => (inPopup ? undefined : session.start()), [session, inPopup]);
+  useEffect(() => (running ? session.start() : undefined), [session, running]);
 
   return (
     <SessionContext value={session}>

@@ -8,6 +8,17 @@ const backend = withBackend({ env: { IDENTITY_APP_URL: 'identity://authorize' } 
 const EMPTY_LIST = /No drones yet\. Connect a drone from the controller app/;
 const storedTokens = () => JSON.parse(phone.keychain.get('sign-in') ?? 'null');
 
+// First in the file: only the first launch has to wait for the fonts, as a cold start does.
+test('a link that opens the app is followed, through a sign-in too', async () => {
+  await launchSignedIn(newPerson(), '/settings');
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+
+  screen.unmount();
+  launch('/flights');
+  expect(await screen.findByRole('heading', { name: 'Flights' })).toBeOnTheScreen();
+});
+
 test('a first start signs in through the browser and keeps both tokens in secure storage', async () => {
   const person = newPerson();
   await launchSignedIn(person);
@@ -70,12 +81,6 @@ test('a redirect with a state that the app did not send signs no one in', async 
 
   expect(await screen.findByText(/gave no valid answer/)).toBeOnTheScreen();
   expect(storedTokens()).toBeNull();
-});
-
-test('a link opened while signed out is followed after the sign-in', async () => {
-  await launchSignedIn(newPerson(), '/settings');
-
-  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
 
 test('secure storage that is locked loses no sign-in', async () => {

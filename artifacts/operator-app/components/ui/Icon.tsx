@@ -12,7 +12,7 @@ interface Props {
   color?: string;
 }
 
-const ARMS = 'M9.5 9.5 6 6M14.5 9.5 18 6M9.5 14.5 6 18M14.5 14.5 18 18';
+const ARMS = 'M6 6 18 18M18 6 6 18';
 const ROTORS = 'M10 6a4 4 0 1 0-4 4M14 6a4 4 0 1 1 4 4M10 18a4 4 0 1 1-4-4M14 18a4 4 0 1 0 4-4';
 
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
@@ -27,7 +27,7 @@ export function Icon({ name, size = 20, color }: Props): ReactElement {
           <Rect x={9} y={9} width={6} height={6} rx={2} fill={ink} />
         </Svg>
       ) : (
-        <Feather name={name} size={size} color={ink} />
+        <Feather name={name} size={size} color={ink} style={{ lineHeight: size }} />
       )}
     </View>
   );
