@@ -76,6 +76,7 @@ test('The packed command restarts a crashed part, and Ctrl-C leaves nothing runn
   process.kill(-launcher.pid, 'SIGINT');
   await expect.poll(() => processesOf(launcher)).toEqual([]);
   expect(await launcher.stop()).toBe(0);
+  expect(run(['deletion-requests', 'list'])).toMatchObject({ status: 0, stderr: '' });
 });
 
 test('The packed command names a busy port, and its parts stop when it is killed', async () => {
@@ -99,6 +100,5 @@ test('The packed command passes arguments and exit codes on', () => {
     status: 1,
     stderr: expect.stringContaining('OIDC_ISSUER'),
   });
-  expect(run(['deletion-requests', 'list'])).toMatchObject({ status: 0, stderr: '' });
   expect(run(['fly'])).toMatchObject({ status: 2, stdout: expect.stringContaining('Usage') });
 });

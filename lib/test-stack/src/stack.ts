@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { CONTROLLER_NAMESPACE } from '@remote-drone/link-protocol';
 import { issueCertificates, type Certificates } from './certificates';
+import { seedFromTemplate } from './dataTemplate';
 import { startFaultProxy, type FaultProxy } from './faultProxy';
 import { bodyOf, request } from './http';
 import { createDatabase, startPostgres } from './postgres';
@@ -75,6 +76,7 @@ export class Stack {
       TLS_KEY: this.certificates?.keyFile,
       ...env,
     });
+    if (!this.settings.DATABASE_URL) seedFromTemplate(join(this.folder, 'service'));
     await this.run(this.service);
   }
 

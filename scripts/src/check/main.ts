@@ -3,9 +3,16 @@ import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
 import { checkGeneratedCode, CHECKS } from './checks';
 import { providePrerequisites } from './prerequisites';
-import { SUITES, type Tally } from './suites';
+import { prepareStacks, SUITES } from './suites';
+import { addUp, NO_TESTS, type Tally } from './tally';
 
-const STEP_NAMES = ['programs', 'generated', ...Object.keys(CHECKS), ...Object.keys(SUITES)];
+const STEP_NAMES = [
+  'programs',
+  'generated',
+  ...Object.keys(CHECKS),
+  'database',
+  ...Object.keys(SUITES),
+];
 
 function chooseSteps(names: string[]): Set<string> {
   const unknown = names.find((name) => !STEP_NAMES.includes(name));
@@ -14,35 +21,35 @@ function chooseSteps(names: string[]): Set<string> {
     process.exit(2);
   }
   if (names.length === 0) return new Set(STEP_NAMES);
-  return new Set(names.some((name) => name in SUITES) ? [...names, 'programs', 'build'] : names);
+  return new Set(
+    names.some((name) => name in SUITES) ? [...names, 'programs', 'build', 'database'] : names,
+  );
 }
 
 const chosen = chooseSteps(process.argv.slice(2));
-const total: Tally = { passed: 0, failed: 0, skipped: 0 };
+const tallies: Tally[] = [];
 const summary: string[] = [];
 
 /** Runs a step if it was chosen, and says whether all is well. */
 async function step(name: string, work: () => Promise<Tally>): Promise<boolean> {
   if (!chosen.has(name)) return true;
   const startedAtMs = performance.now();
-  const { passed, failed, skipped } = await work().catch((error: Error) => {
+  const tally = await work().catch((error: Error) => {
     console.error(`\n${error.message}\n`);
-    return { passed: 0, failed: 1, skipped: 0 };
+    return { ...NO_TESTS, failed: 1 };
   });
-  total.passed += passed;
-  total.failed += failed;
-  total.skipped += skipped;
+  tallies.push(tally);
 
   const seconds = ((performance.now() - startedAtMs) / 1000).toFixed(0);
-  const line = `${(failed ? 'FAILED' : 'ok').padEnd(7)}${name.padEnd(10)}${seconds.padStart(4)} s`;
+  const line = `${(tally.failed ? 'FAILED' : 'ok').padEnd(7)}${name.padEnd(10)}${seconds.padStart(4)} s`;
   console.log(line);
   summary.push(line);
-  return failed === 0;
+  return tally.failed === 0;
 }
 
 /** A check is not a test, so it counts only when it fails. */
 function check(name: string, work: () => Promise<unknown>): Promise<boolean> {
-  return step(name, () => work().then(() => ({ passed: 0, failed: 0, skipped: 0 })));
+  return step(name, () => work().then(() => NO_TESTS));
 }
 
 const programs = check('programs', providePrerequisites);
@@ -55,10 +62,11 @@ const outcomes = new Map(
 );
 await Promise.all([programs, ...outcomes.values()]);
 
-if (await outcomes.get('build')) {
+if ((await outcomes.get('build')) && (await check('database', prepareStacks))) {
   for (const [name, suite] of Object.entries(SUITES)) await step(name, suite);
 }
 
+const total = addUp(tallies);
 console.log(
   `\n${summary.join('\n')}\n${'all'.padStart(10)}${process.uptime().toFixed(0).padStart(11)} s\n`,
 );

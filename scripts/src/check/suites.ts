@@ -1,13 +1,9 @@
-import { mkdir, readFile, rm } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { execa, type Options } from 'execa';
+import { makeScratchFolder, removeFolder, startStack } from '@remote-drone/test-stack';
+import { execa } from 'execa';
 import { APP, ROOT } from '../workspace';
-
-export interface Tally {
-  passed: number;
-  failed: number;
-  skipped: number;
-}
+import { addUp, type Tally } from './tally';
 
 /** Jest and Vitest write the same report. */
 interface UnitReport {
@@ -20,53 +16,65 @@ interface BrowserReport {
   stats: { expected: number; unexpected: number; skipped: number };
 }
 
-const REPORT = join(ROOT, 'test-results/report.json');
+const scratch = makeScratchFolder();
+process.on('exit', () => removeFolder(scratch));
 
-async function runSuite<Report>(
-  [file = '', ...args]: string[],
-  { cwd, env }: Pick<Options, 'cwd' | 'env'>,
-  count: (report: Report) => Tally,
-): Promise<Tally> {
-  await mkdir(join(REPORT, '..'), { recursive: true });
-  await rm(REPORT, { force: true });
-  const result = await execa(file, args, {
+/** Makes every later stack start fast: from the bundles, with a database that is already made. */
+export async function prepareStacks(): Promise<void> {
+  process.env.TEST_BUNDLES = '1';
+  const DATA_DIR = join(scratch, 'template');
+  const stack = await startStack({ database: 'embedded', env: { DATA_DIR } });
+  await stack.service.stop();
+  await stack.stop();
+  process.env.TEST_DATA_TEMPLATE = DATA_DIR;
+}
+
+function countOf(report: UnitReport | BrowserReport): Tally {
+  if ('stats' in report) {
+    const { expected, unexpected, skipped } = report.stats;
+    return { passed: expected, failed: unexpected, skipped };
+  }
+  const { numPassedTests, numFailedTests, numPendingTests } = report;
+  return { passed: numPassedTests, failed: numFailedTests, skipped: numPendingTests };
+}
+
+async function runSuite(cwd: string, command: (reportFile: string) => string[]): Promise<Tally> {
+  const reportFile = join(scratch, `${crypto.randomUUID()}.json`);
+  const result = await execa({
     cwd,
-    env: { TEST_BUNDLES: '1', ...env },
+    env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile },
     preferLocal: true,
     stdio: ['ignore', 'inherit', 'inherit'],
     reject: false,
-  });
-  const tally = count(JSON.parse(await readFile(REPORT, 'utf8')) as Report);
+  })`${command(reportFile)}`;
+  const tally = countOf(
+    JSON.parse(await readFile(reportFile, 'utf8')) as UnitReport | BrowserReport,
+  );
   // A file that does not load, or an unhandled rejection, fails a run without failing a test.
   return result.failed ? { ...tally, failed: Math.max(tally.failed, 1) } : tally;
 }
 
-function countUnits(report: UnitReport): Tally {
-  return {
-    passed: report.numPassedTests,
-    failed: report.numFailedTests,
-    skipped: report.numPendingTests,
-  };
+/** Most of Jest's work is compiling for the platform, which more workers would only repeat. */
+function runJest(platform: string): Promise<Tally> {
+  return runSuite(APP, (report) => [
+    'jest',
+    `--selectProjects=${platform}`,
+    '--runInBand',
+    '--json',
+    `--outputFile=${report}`,
+  ]);
 }
 
 /** These fly in real time, and a starved process loses its link. Each runs alone. */
 export const SUITES: Record<string, () => Promise<Tally>> = {
   vitest: () =>
-    runSuite(
-      ['vitest', 'run', '--reporter=default', '--reporter=json', `--outputFile.json=${REPORT}`],
-      { cwd: ROOT },
-      countUnits,
-    ),
-  jest: () =>
-    runSuite(['pnpm', 'test', '--json', `--outputFile=${REPORT}`], { cwd: APP }, countUnits),
-  browser: () =>
-    runSuite(
-      ['playwright', 'test', '--reporter=list,json'],
-      { cwd: join(ROOT, 'e2e'), env: { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT } },
-      ({ stats }: BrowserReport) => ({
-        passed: stats.expected,
-        failed: stats.unexpected,
-        skipped: stats.skipped,
-      }),
-    ),
+    runSuite(ROOT, (report) => [
+      'vitest',
+      'run',
+      '--reporter=default',
+      '--reporter=json',
+      `--outputFile.json=${report}`,
+    ]),
+  jest: async () => addUp(await Promise.all(['ios', 'android'].map(runJest))),
+  browser: () => runSuite(join(ROOT, 'e2e'), () => ['playwright', 'test', '--reporter=list,json']),
 };
