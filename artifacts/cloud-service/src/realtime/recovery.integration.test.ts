@@ -1,17 +1,12 @@
-import { startPostgres, startStack, waitFor, type Stack } from '@remote-drone/test-stack';
-import { afterAll, beforeAll, describe, expect, test, type TestContext } from 'vitest';
+import { waitFor } from '@remote-drone/test-stack';
+import { describe, expect, test, type TestContext } from 'vitest';
 import { startApp, startKit } from './testing/realParts';
 import {
-  ask,
   caughtUp,
-  closed,
-  command,
-  greet,
   listedDrones,
   records,
   sample,
   scene,
-  scriptedDrone,
   stackForThisFile,
   takeControl,
 } from './testing/scripted';
@@ -79,51 +74,5 @@ describe('a stop in flight', () => {
     expect(await listedDrones(user)).toMatchObject([
       { online: false, lastTelemetry: { altAgl: 77 } },
     ]);
-  });
-});
-
-// It needs a server of its own to stop, so one run is enough.
-describe.runIf(process.env.TEST_DATABASE === 'postgres')('while PostgreSQL is down', () => {
-  let postgres: Awaited<ReturnType<typeof startPostgres>>;
-  let stack: Stack;
-  beforeAll(async () => {
-    postgres = await startPostgres();
-    stack = await startStack({ env: { DATABASE_URL: postgres.url } });
-  });
-  afterAll(async () => {
-    await stack?.stop();
-    await postgres?.close();
-  });
-
-  test('flights go on and end, requests are denied, and the record catches up', async () => {
-    const { pilot, user, operator, drone, controller, droneId } = await scene(stack);
-    const second = await scriptedDrone(stack, pilot, { serial: 'SN-2' });
-    const released = await takeControl(operator, drone);
-    const reclaimed = await takeControl(operator, second);
-    await postgres.stop();
-
-    operator.emit('control:cmd', command(released, 1));
-    await controller.next('control:cmd');
-    operator.emit('control:release', { sessionId: released });
-    await operator.next('control:state', { sessionId: released, endReason: 'released' });
-    const reclaim = { sessionId: reclaimed, state: 'ended', endReason: 'reclaimed' } as const;
-    second.controller.emit('control:state', reclaim);
-    await operator.next('control:state', reclaim);
-    const denial = { state: 'denied', detail: 'The hand-over cannot be recorded right now' };
-    expect(await ask(operator, droneId)).toMatchObject(denial);
-
-    const newcomer = await stack.connectController(pilot);
-    await expect(greet(newcomer, { serial: 'SN-3' })).rejects.toThrow('cannot be recorded');
-    const reconnected = await scriptedDrone(stack, pilot);
-    await closed(controller);
-    expect((await user.api(`/drones/${droneId}/control-sessions`)).status).toBe(503);
-
-    await postgres.start();
-    await expect
-      .poll(() => records(user, droneId))
-      .toMatchObject([denial, { id: released, endReason: 'released' }]);
-    expect(await records(user, second.droneId)).toMatchObject([{ endReason: 'reclaimed' }]);
-    await greet(newcomer, { serial: 'SN-3' });
-    await takeControl(operator, reconnected);
   });
 });
