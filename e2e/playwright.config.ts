@@ -7,8 +7,8 @@ process.env.WEBSITE_DIR ??= join(REPOSITORY_ROOT, 'dist/website');
 export default defineConfig({
   testMatch: '*.spec.ts',
   forbidOnly: Boolean(process.env.CI),
-  // A starved browser really does lose the link, so each one gets two cores.
-  workers: '50%',
+  // A starved browser really does lose the link, so each has at least a core to itself.
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
