@@ -59,7 +59,8 @@ test('Acceptance 8: Pilot reclaims', async ({ live: page, operator, simulator })
   await page.keyboard.down('ArrowLeft');
   await expectSticks(simulator, { roll: -1 });
   const stick = page.getByTestId('stick-right');
-  const place = await stick.boundingBox();
+  const places = () => Promise.all([stick.boundingBox(), page.getByTestId('map').boundingBox()]);
+  const before = await places();
 
   // Timed in the page and from the aircraft's answer, so that a busy test runner does not count.
   const disabledAt = await stick.evaluateHandle((element) => ({
@@ -76,7 +77,7 @@ test('Acceptance 8: Pilot reclaims', async ({ live: page, operator, simulator })
   expect((await disabledAt.evaluate(({ ms }) => ms)) - reclaimedAtMs).toBeLessThan(1000);
   await expect(stick).toBeDisabled();
   await expect(page.getByTestId('stick-left')).toBeDisabled();
-  expect(await stick.boundingBox()).toEqual(place);
+  expect(await places()).toEqual(before);
   expect(await alarms()).toEqual({ heard: 1, felt: 1 });
   await expectSticks(simulator, NEUTRAL);
   await expectLatestSession(operator, simulator, { state: 'ended', endReason: 'reclaimed' });

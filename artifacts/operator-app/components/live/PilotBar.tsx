@@ -31,8 +31,8 @@ export function PilotBar({ droneName }: { droneName: string }): ReactElement {
 
   const ink = isMine ? colors.navy : colors.textOnDark;
   const softInk = isMine ? colors.navy : colors.textOnDarkMuted;
-  const hasRoom = isMine && arrangement === 'upright' && width >= SMALL_PHONE_WIDTH;
-  const isLarge = arrangement === 'desk' || hasRoom;
+  const isTall = arrangement !== 'sideways' && width >= SMALL_PHONE_WIDTH;
+  const isLarge = isTall && (isMine || arrangement === 'desk');
   const padding = arrangement === 'desk' ? space.sm : space.xs;
   const name = (
     <Text
@@ -71,7 +71,7 @@ export function PilotBar({ droneName }: { droneName: string }): ReactElement {
           color={ink}
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
-          style={isLarge ? styles.largeTitle : styles.title}
+          style={[styles.title, isTall && styles.tallTitle, isLarge && styles.largeTitle]}
         >
           {title}
         </Text>
@@ -117,7 +117,9 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
   title: { fontSize: 20, lineHeight: 26 },
-  largeTitle: { fontSize: 26, lineHeight: 32 },
+  // The same at both sizes: a bar that changed height would resize the map just as control ends.
+  tallTitle: { lineHeight: 32 },
+  largeTitle: { fontSize: 26 },
   subtitle: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   line: { flexShrink: 1 },
   roundTrip: {
