@@ -79,10 +79,10 @@ function linkOf({ connection }: ControllerStatus): {
 }
 
 /** What the aircraft has now, in the form that scripts rely on. */
-export function stateOf({ droneId, controller, aircraft }: Simulator): object {
+export function stateOf({ droneId, aircraft }: Simulator): object {
   return {
     droneId,
-    owner: controller.status.operatorName === null ? 'pic' : 'remote',
+    owner: aircraft.owner,
     doing: aircraft.doing,
     sticks: aircraft.sticks,
     telemetry: { droneId, ts: new Date().toISOString(), ...aircraft.readings },
