@@ -28,8 +28,9 @@ export class Inbox {
     private readonly logger: Logger,
   ) {
     this.allowance = rate.burst;
-    // `socket.on` runs a tick later, and so loses a last hold that a disconnect follows at once.
-    socket.onAny((event: string | number, ...args: unknown[]) => this.receive(String(event), args));
+    // Messages end here. Listeners run a tick later, and so would lose a last hold that a
+    // disconnect follows at once.
+    socket.use(([event, ...args]) => this.receive(String(event), args));
   }
 
   /** `answerWhenInvalid` spares a client that waits for an ack from waiting for good. */
