@@ -22,6 +22,7 @@ catalog:
   zod: ^4.1.0
 
 engineStrict: true
+verifyDepsBeforeRun: install
 minimumReleaseAge: 1440
 
 onlyBuiltDependencies:

@@ -10,4 +10,4 @@ export { waitUntilHovering, type Simulator } from './simulator';
 export type { ControllerSocket, OperatorSocket } from './sockets';
 export { startStack, type Stack, type StackOptions } from './stack';
 export { waitFor } from './wait';
-export { commandFor, makeScratchFolder, removeFolder, REPOSITORY_ROOT } from './workspace';
+export { makeScratchFolder, removeFolder, REPOSITORY_ROOT } from './workspace';
