@@ -59,8 +59,12 @@ test('a failed refresh keeps the list and offers a retry', async ({ page, person
   await expect(page.getByText(/^Could not refresh – last synced/)).toBeVisible();
   await expect(cards(page)).toHaveCount(1);
 
-  await page.context().unrouteAll();
+  // The list also refreshes by itself, which must not take the button away before the click.
+  let allow;
+  const allowed = new Promise((resolve) => (allow = resolve));
+  await page.context().route('**/api/drones', (route) => allowed.then(() => route.continue()));
   await page.getByRole('button', { name: 'Retry' }).click();
+  allow();
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
@@ -110,7 +114,7 @@ test('the offline copy holds no API answer, and is not served while online', asy
 test('data that breaks a screen gives a way back, not a blank page', async ({ page, person }) => {
   await signIn(page, person);
   await page.context().route('**/api/drones', (route) => route.fulfill({ json: [{ id: '1' }] }));
-  await page.getByRole('button', { name: 'Refresh' }).click();
+  await page.reload();
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await expectAccessible(page);
 

@@ -19,13 +19,16 @@ export async function checkGeneratedCode(): Promise<void> {
   }
 }
 
-/** Work that only needs CPU, and may run side by side. The longest come first. */
+export async function build(): Promise<void> {
+  await run`pnpm build`;
+}
+
+/** Work that no test waits for. The longest runs beside the build; the rest yield to the tests. */
 export const CHECKS: Record<string, () => Promise<unknown>> = {
   phones: () => expo('export', ...PHONE_EXPORT.split(' ')),
-  build: () => run`pnpm build`,
-  lint: () => run`eslint --max-warnings 0`,
-  types: () => run`pnpm --recursive --no-bail --workspace-concurrency 1 typecheck`,
-  unused: () => run`knip --no-config-hints`,
-  format: () => run`prettier --check .`,
+  lint: () => run`nice -n 19 eslint --max-warnings 0`,
+  types: () => run`nice -n 19 pnpm --recursive --no-bail --workspace-concurrency 1 typecheck`,
+  unused: () => run`nice -n 19 knip --no-config-hints`,
+  format: () => run`nice -n 19 prettier --check .`,
   config: () => expo('config', '--type', 'introspect'),
 };

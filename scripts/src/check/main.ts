@@ -1,7 +1,7 @@
 // `pnpm test [step...]`: every check and test, or the named ones.
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
-import { checkGeneratedCode, CHECKS } from './checks';
+import { build, checkGeneratedCode, CHECKS } from './checks';
 import { providePrerequisites } from './prerequisites';
 import { prepareStacks, SUITES } from './suites';
 import { addUp, NO_TESTS, type Tally } from './tally';
@@ -9,6 +9,7 @@ import { addUp, NO_TESTS, type Tally } from './tally';
 const STEP_NAMES = [
   'programs',
   'generated',
+  'build',
   ...Object.keys(CHECKS),
   'database',
   ...Object.keys(SUITES),
@@ -56,15 +57,15 @@ const programs = check('programs', providePrerequisites);
 // Generating rewrites files that the other checks read.
 await check('generated', checkGeneratedCode);
 
-const withFreeCore = pLimit(Math.min(availableParallelism(), 4));
-const outcomes = new Map(
-  Object.entries(CHECKS).map(([name, work]) => [name, withFreeCore(() => check(name, work))]),
-);
-await Promise.all([programs, ...outcomes.values()]);
+const built = check('build', build);
+const withSpareCore = pLimit(Math.max(1, Math.min(availableParallelism() - 1, 3)));
+const checks = Object.entries(CHECKS).map(([name, work]) => withSpareCore(() => check(name, work)));
 
-if ((await outcomes.get('build')) && (await check('database', prepareStacks))) {
+await programs;
+if ((await built) && (await check('database', prepareStacks))) {
   for (const [name, suite] of Object.entries(SUITES)) await step(name, suite);
 }
+await Promise.all(checks);
 
 const total = addUp(tallies);
 console.log(

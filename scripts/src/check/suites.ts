@@ -65,7 +65,7 @@ function runJest(platform: string): Promise<Tally> {
   ]);
 }
 
-/** These fly in real time, and a starved process loses its link. Each runs alone. */
+/** These fly in real time, and a starved process loses its link. They take turns. */
 export const SUITES: Record<string, () => Promise<Tally>> = {
   vitest: () =>
     runSuite(ROOT, (report) => [
