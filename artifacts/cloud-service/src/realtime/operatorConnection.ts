@@ -11,6 +11,7 @@ import type { Principal } from '../auth/principal';
 import { Connection, TOKEN_EXPIRED, type Admission } from './connection';
 import { OPERATOR_RATE } from './limits';
 import type { DroneWatcher, LiveDrone, OperatorMessage } from './liveDrone';
+import { afterCommands } from './secondLane';
 import { TelemetryFeed } from './telemetryFeed';
 
 /** An app's socket: it watches drones, and asks for and uses control. */
@@ -36,14 +37,14 @@ export class OperatorConnection extends Connection implements DroneWatcher {
   }
 
   deliver({ event, payload }: OperatorMessage): void {
-    if (event === 'control:state' && payload.endReason) this.sessions.delete(payload.sessionId);
+    if (event === 'control:ack') return afterCommands(() => this.socket.emit(event, payload));
+    if (payload.endReason) this.sessions.delete(payload.sessionId);
     this.socket.emit(event, payload);
   }
 
   /** A session's timers count on every sample, and they end it if its link cannot keep up. */
   show(telemetry: Telemetry): void {
-    if (this.inSession) this.feed.send(telemetry);
-    else this.feed.offer(telemetry);
+    afterCommands(() => (this.inSession ? this.feed.send(telemetry) : this.feed.offer(telemetry)));
   }
 
   protected get inSession(): boolean {
