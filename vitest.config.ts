@@ -10,7 +10,7 @@ export default defineConfig({
     hookTimeout: 90_000,
     expect: { poll: { timeout: 15_000, interval: 25 } },
     // The slow tests mostly wait for an aircraft, so they need less than a core each.
-    maxWorkers: Math.min(availableParallelism() + 1, 6),
+    maxWorkers: Math.min(availableParallelism() + 2, 5),
     projects: [
       {
         extends: true,
@@ -24,8 +24,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'postgres',
-          include: ['artifacts/cloud-service/src/**/*.test.ts'],
-          exclude: ['**/video/**'],
+          include: ['artifacts/cloud-service/src/**/*.{integration,postgres}.test.ts'],
           globalSetup: 'lib/test-stack/src/sharedPostgres.ts',
           env: { TEST_DATABASE: 'postgres' },
         },

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, signIn, test } from './support';
+import { expect, expectAccessible, openSignedIn, test } from './support';
 
 const OFFLINE_BANNER = /^Offline – last synced \d\d:\d\d/;
 
@@ -15,7 +15,7 @@ async function waitUntilSaved(page: Page) {
 }
 
 test('Acceptance 2: Drone appears', async ({ page, person, stack, pilot }) => {
-  await signIn(page, person);
+  await openSignedIn(page, person);
   await expect(page.getByText('No drones yet.')).toBeVisible();
 
   const simulator = await stack.startSimulator(pilot, { serial: 'ROOF-1' });
@@ -38,7 +38,7 @@ test('search finds drones by name, and names stay text', async ({ page, person, 
     const serial = `SN-${name.length}`;
     await controller.emitWithAck('drone:hello', { serial, name, make: 'Parrot', model: 'Anafi' });
   }
-  await signIn(page, person);
+  await openSignedIn(page, person);
   await expect(cards(page)).toHaveCount(2);
 
   await page.getByLabel('Search by name').fill('roof');
@@ -51,7 +51,7 @@ test('search finds drones by name, and names stay text', async ({ page, person, 
 
 test('a failed refresh keeps the list and offers a retry', async ({ page, person, simulator }) => {
   await simulator.act('enable');
-  await signIn(page, person);
+  await openSignedIn(page, person);
   await expect(cards(page)).toContainText('Remote enabled');
 
   await page.context().route('**/api/drones', (route) => route.fulfill({ status: 502 }));
@@ -70,7 +70,7 @@ test('a failed refresh keeps the list and offers a retry', async ({ page, person
 
 test('Acceptance 11: Offline list', async ({ page, context, person, simulator, network }) => {
   await simulator.act('enable');
-  await signIn(page, person);
+  await openSignedIn(page, person);
   await expect(cards(page)).toContainText('Remote enabled');
   await waitUntilSaved(page);
 
@@ -95,7 +95,7 @@ test('the offline copy holds no API answer, and is not served while online', asy
   page,
   person,
 }) => {
-  await signIn(page, person);
+  await openSignedIn(page, person);
   await waitUntilSaved(page);
   const kept = await page.evaluate(async () => {
     const cache = await caches.open('website');
@@ -112,7 +112,7 @@ test('the offline copy holds no API answer, and is not served while online', asy
 });
 
 test('data that breaks a screen gives a way back, not a blank page', async ({ page, person }) => {
-  await signIn(page, person);
+  await openSignedIn(page, person);
   await page.context().route('**/api/drones', (route) => route.fulfill({ json: [{ id: '1' }] }));
   await page.reload();
   await expect(page.getByText('Something went wrong')).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { connectScriptedDrone, waitForFlights } from '@remote-drone/test-stack';
 import { expectCentredOn, linePixels } from './mapGeometry';
-import { expect, expectAccessible, signIn, test } from './support';
+import { expect, expectAccessible, openSignedIn, test } from './support';
 
 // Twelve hours ahead of UTC in May, so that a day here is not a day there.
 test.use({ timezoneId: 'Pacific/Auckland', locale: 'en-GB' });
@@ -24,7 +24,7 @@ function record(drone, startMs, seconds = 3, readingsAt = dogleg) {
 }
 
 async function openFlights(page: Page, person) {
-  await signIn(page, person);
+  await openSignedIn(page, person);
   await page.getByRole('tab', { name: 'Flights' }).click();
 }
 
@@ -87,7 +87,7 @@ test('flights filter by drone and by whole local days, and page', async ({
   }
   await waitForFlights(pilot, 64);
 
-  await signIn(page, person);
+  await openSignedIn(page, person);
   await page.getByText('Nightly').click();
   await page.getByRole('button', { name: 'Flights' }).click();
   const cards = page.getByTestId('flight');

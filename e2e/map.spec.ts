@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { connectScriptedDrone } from '@remote-drone/test-stack';
 import { centreOf, expectCentredOn, linePixels } from './mapGeometry';
-import { expect, expectAccessible, signIn, test as base } from './support';
+import { expect, expectAccessible, openSignedIn, test as base } from './support';
 
 /** A drone that repeats its readings ten times a second. `report` changes them. */
 const test = base.extend({
@@ -15,7 +15,7 @@ const test = base.extend({
 });
 
 async function watch(page: Page, person) {
-  await signIn(page, person);
+  await openSignedIn(page, person);
   await page.getByText('Survey One').click();
   return page.getByTestId('drone-marker');
 }
@@ -116,7 +116,7 @@ test('a browser without WebGL still shows the drone and flies it', async ({
       return kind.includes('webgl') ? null : getContext.call(this, kind, ...rest);
     };
   });
-  await Promise.all([signIn(page, person), simulator.hover()]);
+  await Promise.all([openSignedIn(page, person), simulator.hover()]);
   await page.goto(`/drones/${simulator.droneId}`);
   await expect(page.getByText('Basic map: no pan or zoom')).toBeVisible();
   await expect(page.getByTestId('drone-marker')).toBeInViewport();

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, signIn, test } from './support';
+import { expect, expectAccessible, openSignedIn, test } from './support';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name });
 
 test.beforeEach(async ({ page, person }) => {
-  await signIn(page, person);
+  await openSignedIn(page, person);
   await page.getByRole('tab', { name: 'Settings' }).click();
 });
 

@@ -1,23 +1,11 @@
 import type { Page } from '@playwright/test';
-import {
-  authorize,
-  newPerson,
-  request,
-  type Person,
-  type Simulator,
-  type User,
-} from '@remote-drone/test-stack';
-import { expect, test as base } from '../support';
+import { newPerson, type Person, type Simulator, type User } from '@remote-drone/test-stack';
+import { giveSignInCookie, test as base } from '../support';
 import { openDrone } from './cockpit';
 import { startScriptedDrone } from './scriptedDrone';
 
-/** Gives the browser the cookie of a real sign-in, without the three page loads of the form. */
 export async function openDroneAs(page: Page, person: Person, drone: { droneId: string }) {
-  const origin = new URL((await page.request.get('/api/health')).url()).origin;
-  const api = (path, options) => request(`${origin}/api${path}`, options);
-  const form = await authorize(api, person, `${origin}/signed-in`);
-  await expect(await page.request.post('/api/auth/token', { form, headers: { origin } })).toBeOK();
-  await page.addInitScript(() => localStorage.setItem('remote-drone.sign-in', 'open'));
+  await giveSignInCookie(page, person);
   await openDrone(page, drone);
 }
 

@@ -1,4 +1,4 @@
 export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility';
 export { test } from './fixtures';
-export { fillSignInForm, openSignInForm, signIn } from './signIn';
+export { fillSignInForm, giveSignInCookie, openSignedIn, openSignInForm, signIn } from './signIn';
