@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import {
+  requestControl,
   newPerson,
   request,
   startStack,
@@ -8,7 +9,7 @@ import {
   type Stack,
 } from '@remote-drone/test-stack';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { requestControl, takeControl } from './testing/remotePilot';
+import { takeControl } from './testing/remotePilot';
 
 let stack: Stack;
 beforeAll(async () => void (stack = await startStack()));

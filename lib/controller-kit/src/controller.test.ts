@@ -1,5 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { startStack, waitFor, type Stack, type User } from '@remote-drone/test-stack';
+import {
+  requestControl,
+  startStack,
+  waitFor,
+  type Stack,
+  type User,
+} from '@remote-drone/test-stack';
 import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { Controller } from './controller';
 import { BenchAircraft } from './testing/benchAircraft';
@@ -53,18 +58,7 @@ async function watchedController(options?: Partial<ControllerOptions>) {
     return ages;
   }
 
-  /** Asks again while a busy machine makes the link too slow for a grant. */
-  const request = () =>
-    waitFor(async () => {
-      const requestId = randomUUID();
-      operator.emit('control:request', { droneId, requestId });
-      const answer = await waitFor(() =>
-        operator
-          .received('control:state')
-          .find((update) => update.requestId === requestId && update.state !== 'requesting'),
-      );
-      return !answer.detail?.includes('too slow') && answer;
-    });
+  const request = () => requestControl(operator, droneId);
 
   async function takeControl() {
     const { sessionId } = await request();

@@ -11,3 +11,4 @@ export type { ControllerSocket, OperatorSocket } from './sockets';
 export { startStack, type Stack, type StackOptions } from './stack';
 export { waitFor } from './wait';
 export { makeScratchFolder, removeFolder, REPOSITORY_ROOT } from './workspace';
+export { requestControl } from './requestControl';

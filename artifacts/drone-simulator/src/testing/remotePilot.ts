@@ -1,24 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { Command } from '@remote-drone/link-protocol';
-import { waitFor, type OperatorSocket } from '@remote-drone/test-stack';
+import { requestControl, type OperatorSocket } from '@remote-drone/test-stack';
 
 type Input = Partial<Pick<Command, 'kind' | 'throttle' | 'yaw' | 'pitch' | 'roll'>>;
 
 const NEUTRAL = { kind: 'sticks', throttle: 0, yaw: 0, pitch: 0, roll: 0 } as const;
-
-/** Gives the final answer. Asks again while a busy machine makes the link too slow for a grant. */
-export function requestControl(operator: OperatorSocket, droneId: string) {
-  return waitFor(async () => {
-    const requestId = randomUUID();
-    operator.emit('control:request', { droneId, requestId });
-    const answer = await waitFor(() =>
-      operator
-        .received('control:state')
-        .find((update) => update.requestId === requestId && update.state !== 'requesting'),
-    );
-    return !answer.detail?.includes('too slow') && answer;
-  });
-}
 
 /** Takes control, and sends `input` at 10 Hz for as long as the socket is open. */
 export async function takeControl(operator: OperatorSocket, droneId: string, input: Input = {}) {
